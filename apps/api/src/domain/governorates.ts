@@ -1,0 +1,24 @@
+import governorates from "./governorates.json" with { type: "json" };
+
+export interface District {
+  /** Unique across Egypt, so a district id alone identifies its governorate. */
+  id: string;
+  nameEn: string;
+  nameAr: string;
+}
+
+export interface Governorate {
+  id: string;
+  nameEn: string;
+  nameAr: string;
+  /** `lat` and `lng` are the coordinates of the governorate's main city. */
+  lat: number;
+  lng: number;
+  districts: District[];
+}
+
+/**
+ * In display order: the largest urban areas first, and "Other" last in each governorate.
+ * Gym rows store the ids, so renaming or removing an id requires a migration.
+ */
+export const GOVERNORATES: readonly Governorate[] = governorates;
