@@ -1,3 +1,6 @@
+export const PHOTO_MAX_EDGE_PX = 1600;
+export const PHOTO_JPEG_QUALITY = 0.85;
+
 export interface PhotoPicker {
   /**
    * Returns the local URIs of at most `maxCount` photos, resized and encoded as JPEG. The list is
