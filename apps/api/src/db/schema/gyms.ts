@@ -1,0 +1,110 @@
+import { sql } from "drizzle-orm";
+import {
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { GYM_STATUSES, SPORTS } from "../../domain/enums.js";
+import { NUMBER_RANGES, TEXT_LENGTHS } from "../../domain/limits.js";
+import {
+  checkLength,
+  checkRange,
+  checkWhatsappNumber,
+  createdAtColumn,
+  idColumn,
+  ratingColumns,
+  WITH_TIME_ZONE,
+} from "../columns.js";
+import { users } from "./users.js";
+
+export const sportEnum = pgEnum("sport", SPORTS);
+export const gymStatusEnum = pgEnum("gym_status", GYM_STATUSES);
+
+export const gyms = pgTable(
+  "gyms",
+  {
+    ...idColumn,
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    name: text().notNull(),
+    /** `normalizeSearchText(name)`. Write it whenever `name` is written. */
+    searchName: text().notNull(),
+    description: text().notNull().default(""),
+    sports: sportEnum().array().notNull(),
+    governorate: text().notNull(),
+    district: text().notNull(),
+    address: text().notNull().default(""),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    whatsapp: text(),
+    status: gymStatusEnum().notNull().default("draft"),
+    /** A moderator's suspension is separate from `status`, so that the owner cannot lift it. */
+    suspendedAt: timestamp(WITH_TIME_ZONE),
+    suspensionReason: text(),
+    ...ratingColumns,
+    /** Review counts by rating, 1 star first. */
+    ratingDistribution: integer().array().notNull().default([0, 0, 0, 0, 0]),
+    /** The default sort key: the mean after adding five 3.5-star reviews as a prior. */
+    ratingScore: doublePrecision()
+      .notNull()
+      .generatedAlwaysAs(sql`(rating_avg * rating_count + 3.5 * 5) / (rating_count + 5)`),
+    ramadanStartDate: date(),
+    ramadanEndDate: date(),
+    timetableConfirmedAt: timestamp(WITH_TIME_ZONE).notNull(),
+    visitCodeSecret: text().notNull(),
+    visitCodeVersion: integer().notNull().default(1),
+    ...createdAtColumn,
+  },
+  (table) => [
+    index("gyms_owner_index").on(table.ownerId),
+    index("gyms_rating_score_index").on(table.ratingScore, table.id),
+    index("gyms_governorate_index").on(table.governorate),
+    index("gyms_district_index").on(table.district),
+    index("gyms_search_name_index").using("gin", table.searchName.op("gin_trgm_ops")),
+    checkLength("gyms_name_length", table.name, TEXT_LENGTHS.gymName),
+    checkLength("gyms_description_length", table.description, TEXT_LENGTHS.gymDescription),
+    checkLength("gyms_address_length", table.address, TEXT_LENGTHS.gymAddress),
+    checkRange("gyms_lat_range", table.lat, NUMBER_RANGES.lat),
+    checkRange("gyms_lng_range", table.lng, NUMBER_RANGES.lng),
+    checkWhatsappNumber("gyms_whatsapp_format", table.whatsapp),
+    check("gyms_coordinates_paired", sql`(${table.lat} is null) = (${table.lng} is null)`),
+    check(
+      "gyms_suspension_has_reason",
+      sql`(${table.suspendedAt} is null) = (${table.suspensionReason} is null)`,
+    ),
+    check(
+      "gyms_ramadan_dates_paired",
+      sql`(${table.ramadanStartDate} is null) = (${table.ramadanEndDate} is null)`,
+    ),
+    check("gyms_ramadan_dates_ordered", sql`${table.ramadanStartDate} <= ${table.ramadanEndDate}`),
+    check(
+      "gyms_published_is_complete",
+      sql`${table.status} <> 'published' or (cardinality(${table.sports}) > 0
+        and ${table.lat} is not null and ${table.whatsapp} is not null)`,
+    ),
+  ],
+);
+
+export type GymRow = typeof gyms.$inferSelect;
+
+/** The storage keys derive from `id`; see `getPhotoKeys`. */
+export const gymPhotos = pgTable(
+  "gym_photos",
+  {
+    ...idColumn,
+    gymId: uuid()
+      .notNull()
+      .references(() => gyms.id, { onDelete: "cascade" }),
+    /** The photo with the lowest value is the cover. */
+    sortIndex: integer().notNull(),
+  },
+  (table) => [index("gym_photos_gym_index").on(table.gymId, table.sortIndex)],
+);

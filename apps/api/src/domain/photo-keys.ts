@@ -1,0 +1,23 @@
+import type { Photo } from "../schemas/common.schema.js";
+
+export const PHOTO_PATH = "/photos";
+export const PHOTO_KEY_SUFFIXES = { full: ".jpg", thumbnail: "-thumbnail.jpg" } as const;
+
+/** Returns the `PhotoStorage` keys of both sizes of a photo. */
+export function getPhotoKeys(photoId: string): { full: string; thumbnail: string } {
+  return {
+    full: `${photoId}${PHOTO_KEY_SUFFIXES.full}`,
+    thumbnail: `${photoId}${PHOTO_KEY_SUFFIXES.thumbnail}`,
+  };
+}
+
+/** Returns the start of every photo URL; a storage key completes it. */
+export function getPhotoUrlPrefix(publicBaseUrl: string): string {
+  return `${publicBaseUrl}${PHOTO_PATH}/`;
+}
+
+export function buildPhoto(publicBaseUrl: string, photoId: string): Photo {
+  const urlPrefix = getPhotoUrlPrefix(publicBaseUrl);
+  const keys = getPhotoKeys(photoId);
+  return { id: photoId, url: urlPrefix + keys.full, thumbnailUrl: urlPrefix + keys.thumbnail };
+}

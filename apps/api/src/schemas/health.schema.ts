@@ -1,0 +1,3 @@
+import { z } from "@hono/zod-openapi";
+
+export const healthSchema = z.object({ status: z.literal("ok") }).openapi("Health");

@@ -1,0 +1,48 @@
+import { once } from "node:events";
+import { createServer, type Server } from "node:http";
+import { getRequestListener } from "@hono/node-server";
+import { millisecondsInHour } from "date-fns/constants";
+import type { ServerDependencies } from "./dependencies.js";
+import { deleteExpiredRows } from "./services/expired-rows.service.js";
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+function scheduleCleanup(dependencies: ServerDependencies): NodeJS.Timeout {
+  function runCleanup(): void {
+    deleteExpiredRows(dependencies).catch((error: unknown) => {
+      dependencies.logger.error({ error }, "Deleting expired rows failed");
+    });
+  }
+  runCleanup();
+  return setInterval(runCleanup, millisecondsInHour);
+}
+
+/** Refuses new connections and waits up to `SHUTDOWN_TIMEOUT_MS` for requests in progress. */
+async function closeServer(server: Server): Promise<void> {
+  const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), "close");
+  clearTimeout(timeout);
+}
+
+/** Serves `app` on `port` until SIGTERM or SIGINT, then closes the database pool. */
+export async function startServer(
+  app: { fetch: Parameters<typeof getRequestListener>[0] },
+  dependencies: ServerDependencies,
+  port: number,
+): Promise<void> {
+  const { database, logger } = dependencies;
+  const server = createServer(getRequestListener(app.fetch));
+  await once(server.listen(port), "listening");
+  logger.info({ address: server.address() }, "Server listening");
+  const cleanupInterval = scheduleCleanup(dependencies);
+
+  async function stopServer(signal: NodeJS.Signals): Promise<void> {
+    // Without a listener, a second signal ends the process at once.
+    process.off("SIGTERM", stopServer).off("SIGINT", stopServer);
+    logger.info({ signal }, "Server stopping");
+    clearInterval(cleanupInterval);
+    await closeServer(server);
+    await database.$client.end();
+  }
+  process.on("SIGTERM", stopServer).on("SIGINT", stopServer);
+}
