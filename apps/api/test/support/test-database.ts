@@ -3,7 +3,7 @@ import pg from "pg";
 import type { Database } from "../../src/db/database.js";
 import { migrateDatabase } from "../../src/db/migrate.js";
 
-const SERVER_URL =
+export const SERVER_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@localhost:5432/gawla_dev";
 
 export interface TestDatabase {
