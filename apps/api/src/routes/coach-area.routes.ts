@@ -1,0 +1,3 @@
+import type { App } from "../lib/app-types.js";
+
+export function registerCoachManagementRoutes(_app: App): void {}
