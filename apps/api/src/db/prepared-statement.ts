@@ -7,19 +7,22 @@ interface PreparableQuery<Statement> {
 }
 
 /**
- * Returns a getter that builds the query once per database and prepares it once per connection.
- * `buildQuery` takes every varying value through `sql.placeholder`.
+ * Returns a getter that builds the query once per database and `variant`, and prepares it once
+ * per connection. `variant` holds the few choices that change the SQL text; `buildQuery` takes
+ * every other value through `sql.placeholder`.
  */
-export function definePreparedStatement<Statement>(
-  buildQuery: (database: Queryable) => PreparableQuery<Statement>,
-): (database: Queryable) => Statement {
-  const statements = new WeakMap<Queryable, Statement>();
-  return (database) => {
-    let statement = statements.get(database);
+export function definePreparedStatement<Statement, Variant = void>(
+  buildQuery: (database: Queryable, variant: Variant) => PreparableQuery<Statement>,
+): (database: Queryable, variant: Variant) => Statement {
+  const statementsByDatabase = new WeakMap<Queryable, Map<string, Statement>>();
+  return (database, variant) => {
+    const statements = statementsByDatabase.get(database) ?? new Map<string, Statement>();
+    const variantKey = JSON.stringify([variant]);
+    let statement = statements.get(variantKey);
     if (statement === undefined) {
-      const query = buildQuery(database);
+      const query = buildQuery(database, variant);
       statement = query.prepare(createHash("sha1").update(query.toSQL().sql).digest("hex"));
-      statements.set(database, statement);
+      statementsByDatabase.set(database, statements.set(variantKey, statement));
     }
     return statement;
   };

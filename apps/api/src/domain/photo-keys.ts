@@ -11,13 +11,8 @@ export function getPhotoKeys(photoId: string): { full: string; thumbnail: string
   };
 }
 
-/** Returns the start of every photo URL; a storage key completes it. */
-export function getPhotoUrlPrefix(publicBaseUrl: string): string {
-  return `${publicBaseUrl}${PHOTO_PATH}/`;
-}
-
 export function buildPhoto(publicBaseUrl: string, photoId: string): Photo {
-  const urlPrefix = getPhotoUrlPrefix(publicBaseUrl);
+  const urlPrefix = `${publicBaseUrl}${PHOTO_PATH}/`;
   const keys = getPhotoKeys(photoId);
   return { id: photoId, url: urlPrefix + keys.full, thumbnailUrl: urlPrefix + keys.thumbnail };
 }

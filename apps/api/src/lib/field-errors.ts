@@ -35,9 +35,11 @@ function describeIssue(issue: z.core.$ZodIssue, value: unknown): Omit<FieldError
 export function getFieldErrors(error: z.ZodError, input: unknown): FieldError[] {
   const errorsByField = new Map<string, FieldError>();
   for (const issue of error.issues) {
-    const field = issue.path.join(".") || "body";
+    // An invalid element of a list of values is reported on the list, which is one form field.
+    const path = typeof issue.path.at(-1) === "number" ? issue.path.slice(0, -1) : issue.path;
+    const field = path.join(".") || "body";
     if (errorsByField.has(field)) continue;
-    errorsByField.set(field, { field, ...describeIssue(issue, getValueAtPath(input, issue.path)) });
+    errorsByField.set(field, { field, ...describeIssue(issue, getValueAtPath(input, path)) });
   }
   return [...errorsByField.values()];
 }

@@ -103,3 +103,10 @@ export const gymPageSchema = createPageSchema(gymListItemSchema)
   .extend({ totalCount: z.int() })
   .openapi("GymPage");
 export type GymPage = z.infer<typeof gymPageSchema>;
+
+const gymMarkerSchema = z
+  .object({ id: idSchema, lat: z.number(), lng: z.number() })
+  .openapi("GymMarker");
+export type GymMarker = z.infer<typeof gymMarkerSchema>;
+
+export const gymMarkerPageSchema = createPageSchema(gymMarkerSchema).openapi("GymMarkerPage");

@@ -18,3 +18,16 @@ export const reviewSchema = z
 export type Review = z.infer<typeof reviewSchema>;
 
 export const reviewPageSchema = createPageSchema(reviewSchema).openapi("ReviewPage");
+
+const coachReviewSchema = z
+  .object({
+    ...reviewSchema.shape,
+    reviewId: idSchema,
+    gym: z.object({ id: idSchema, name: z.string() }),
+  })
+  .openapi("CoachReview", {
+    description: "`id`, `rating` and `reply` are the coach rating's; the rest is its review's.",
+  });
+export type CoachReview = z.infer<typeof coachReviewSchema>;
+
+export const coachReviewPageSchema = createPageSchema(coachReviewSchema).openapi("CoachReviewPage");

@@ -1,0 +1,17 @@
+import type { Controller } from "../lib/app-types.js";
+import type { listCoachReviewsRoute, listGymReviewsRoute } from "../routes/public-review.routes.js";
+import { listCoachReviews, listGymReviews } from "../services/public-review.service.js";
+
+export const handleListGymReviews: Controller<typeof listGymReviewsRoute> = async (context) => {
+  const { dependencies, user } = context.var;
+  const query = { ...context.req.valid("query"), viewerId: user?.id };
+  const page = await listGymReviews(dependencies, context.req.valid("param").id, query);
+  return context.json(page, 200);
+};
+
+export const handleListCoachReviews: Controller<typeof listCoachReviewsRoute> = async (context) => {
+  const { dependencies, user } = context.var;
+  const query = { ...context.req.valid("query"), viewerId: user?.id };
+  const page = await listCoachReviews(dependencies, context.req.valid("param").id, query);
+  return context.json(page, 200);
+};

@@ -1,0 +1,45 @@
+import { type Placeholder, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { PHOTO_KEY_SUFFIXES, PHOTO_PATH } from "../../domain/photo-keys.js";
+import type { JsonText } from "../../lib/json-text.js";
+import type { Photo } from "../../schemas/common.schema.js";
+
+/** One SQL expression for each property of `Value`, so that a missing field fails to compile. */
+export type JsonFields<Value> = Record<keyof Value, SQLWrapper>;
+
+export type TextParameter = string | Placeholder;
+
+/** Selecting named columns is faster than `json_build_object`, and its output has no spaces. */
+function selectFields(fields: Record<string, SQLWrapper>, clauses: SQL | undefined): SQL {
+  const columns = Object.entries(fields).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
+  return sql`(select ${sql.join(columns, sql`, `)} ${clauses})`;
+}
+
+/** A JSON object, or null when `clauses` (FROM, WHERE, ...) select no row. */
+export function buildJsonObject<Value>(fields: JsonFields<Value>, clauses?: SQL): SQL<Value> {
+  return sql`(select row_to_json(item) from ${selectFields(fields, clauses)} item)`;
+}
+
+/** A JSON array with one object for each row that `clauses` select, in their order. */
+export function buildJsonArray<Item>(fields: JsonFields<Item>, clauses: SQL): SQL<Item[]> {
+  return sql`array_to_json(array(select item from ${selectFields(fields, clauses)} item))`;
+}
+
+/** Makes the driver return `json` unparsed, for a response that sends it as it is. */
+export function castToJsonText<Value>(json: SQL<Value>): SQL<JsonText<Value>> {
+  return sql`${json}::text`;
+}
+
+/** The SQL counterpart of `buildPhoto`. */
+export function buildPhotoFields(
+  publicBaseUrl: TextParameter,
+  photoId: SQLWrapper,
+): JsonFields<Photo> {
+  const urlStem = sql`${publicBaseUrl}::text || ${`${PHOTO_PATH}/`} || ${photoId}`;
+  return {
+    id: photoId,
+    url: sql`${urlStem} || ${PHOTO_KEY_SUFFIXES.full}`,
+    thumbnailUrl: sql`${urlStem} || ${PHOTO_KEY_SUFFIXES.thumbnail}`,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Context, TypedResponse } from "hono";
+
+/** The serialized JSON of a `Value`. The property exists only for the type checker. */
+export type JsonText<Value> = string & { readonly parsedValue?: Value };
+
+/** Like `context.json`, for JSON that PostgreSQL has already serialized. */
+export function sendJsonText<Value>(
+  context: Context,
+  json: JsonText<Value>,
+): Response & TypedResponse<Value, 200, "json"> {
+  const response = context.newResponse(json, 200, { "Content-Type": "application/json" });
+  return response as Response & TypedResponse<Value, 200, "json">;
+}

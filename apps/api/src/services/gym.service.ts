@@ -1,0 +1,59 @@
+import { and, eq, inArray, sql } from "drizzle-orm";
+import { buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
+import { castToJsonText } from "../db/json/json-builders.js";
+import { definePreparedStatement } from "../db/prepared-statement.js";
+import { gyms } from "../db/schema/gyms.js";
+import { isGymPublic } from "../db/visibility.js";
+import type { ServerDependencies } from "../dependencies.js";
+import { getCairoDate } from "../domain/cairo-time.js";
+import { createNotFoundError } from "../lib/api-error.js";
+import type { JsonText } from "../lib/json-text.js";
+import type { Gym } from "../schemas/gym.schema.js";
+
+/** For prepared statements; `getGymJsonValues` fills them. */
+export const GYM_JSON_PLACEHOLDERS: GymJsonOptions = {
+  publicBaseUrl: sql.placeholder("publicBaseUrl"),
+  today: sql.placeholder("today"),
+};
+
+export function getGymJsonValues({
+  config,
+  clock,
+}: ServerDependencies): Record<keyof GymJsonOptions, string> {
+  return { publicBaseUrl: config.publicBaseUrl, today: getCairoDate(clock.getCurrentTime()) };
+}
+
+const getGymStatement = definePreparedStatement((database) =>
+  database
+    .select({ json: castToJsonText(buildGymJson(GYM_JSON_PLACEHOLDERS)) })
+    .from(gyms)
+    .where(and(eq(gyms.id, sql.placeholder("gymId")), isGymPublic)),
+);
+
+/** Throws a 404 unless the gym is public. */
+export async function getPublicGymJson(
+  dependencies: ServerDependencies,
+  gymId: string,
+): Promise<JsonText<Gym>> {
+  const values = { gymId, ...getGymJsonValues(dependencies) };
+  const [row] = await getGymStatement(dependencies.database).execute(values);
+  if (!row) throw createNotFoundError("gym");
+  return row.json;
+}
+
+export async function getPublicGym(dependencies: ServerDependencies, gymId: string): Promise<Gym> {
+  return JSON.parse(await getPublicGymJson(dependencies, gymId));
+}
+
+/** Returns the gyms in the order of `gymIds`, without those that are not public. */
+export async function getPublicGyms(
+  dependencies: ServerDependencies,
+  gymIds: readonly string[],
+): Promise<Gym[]> {
+  const rows = await dependencies.database
+    .select({ gym: buildGymJson(getGymJsonValues(dependencies)) })
+    .from(gyms)
+    .where(and(inArray(gyms.id, gymIds), isGymPublic))
+    .orderBy(sql`array_position(${sql.param(gymIds)}, ${gyms.id})`);
+  return rows.map(({ gym }) => gym);
+}

@@ -1,0 +1,106 @@
+import { and, desc, eq, isNotNull, or, type SQL, sql } from "drizzle-orm";
+import { z } from "zod";
+import { coaches } from "../db/schema/coaches.js";
+import { gyms } from "../db/schema/gyms.js";
+import { blocks } from "../db/schema/moderation.js";
+import { coachRatings, reviews } from "../db/schema/reviews.js";
+import { users } from "../db/schema/users.js";
+import { isCoachPublic, isGymPublic } from "../db/visibility.js";
+import type { ServerDependencies } from "../dependencies.js";
+import { createNotFoundError } from "../lib/api-error.js";
+import { buildPage, decodeCursor, type Page } from "../lib/pagination.js";
+import type { PageQuery } from "../schemas/common.schema.js";
+import {
+  type CoachReview,
+  type Review,
+  visitMonthSchema,
+} from "../schemas/public-review.schema.js";
+
+interface ReviewQuery extends PageQuery {
+  /** The signed-in reader, if any. */
+  viewerId: string | undefined;
+}
+
+const cursorSchema = z.tuple([visitMonthSchema, z.int()]);
+
+const NEWEST_FIRST = [desc(reviews.visitMonth), desc(reviews.sequenceNumber)];
+
+const SHARED_FIELDS = {
+  displayName: sql<string>`coalesce(${users.displayName}, '')`,
+  text: reviews.text,
+  visitMonth: reviews.visitMonth,
+  isEdited: isNotNull(reviews.editedAt).mapWith(Boolean),
+  sequenceNumber: reviews.sequenceNumber,
+};
+
+/** Selects the reviews after `cursor` whose author the viewer has not blocked. */
+function matchReviewQuery({ cursor, viewerId }: ReviewQuery): SQL | undefined {
+  const sortKey = decodeCursor(cursor, cursorSchema);
+  const isNotBlocked = sql`not exists (select from ${blocks}
+    where ${blocks.blockerId} = ${viewerId} and ${blocks.blockedUserId} = ${reviews.userId})`;
+  return and(
+    sortKey && sql`(${reviews.visitMonth}, ${reviews.sequenceNumber}) < ${sortKey}`,
+    viewerId ? isNotBlocked : undefined,
+  );
+}
+
+function buildReviewPage<Row extends { visitMonth: string; sequenceNumber: number }>(
+  rows: Row[],
+  limit: number,
+): Page<Omit<Row, "sequenceNumber">> {
+  return buildPage(rows, limit, {
+    getItem: ({ sequenceNumber: _sequenceNumber, ...review }) => review,
+    getSortKey: (row) => [row.visitMonth, row.sequenceNumber],
+  });
+}
+
+/** Throws a 404 unless the gym is public or the viewer owns it. */
+export async function listGymReviews(
+  { database }: ServerDependencies,
+  gymId: string,
+  query: ReviewQuery,
+): Promise<Page<Review>> {
+  const isViewerOwner = query.viewerId ? eq(gyms.ownerId, query.viewerId) : undefined;
+  const gymCount = await database.$count(
+    gyms,
+    and(eq(gyms.id, gymId), or(isGymPublic, isViewerOwner)),
+  );
+  if (gymCount === 0) throw createNotFoundError("gym");
+
+  const rows = await database
+    .select({ id: reviews.id, rating: reviews.rating, reply: reviews.reply, ...SHARED_FIELDS })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.userId))
+    .where(and(eq(reviews.gymId, gymId), matchReviewQuery(query)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(query.limit + 1);
+  return buildReviewPage(rows, query.limit);
+}
+
+/** Throws a 404 unless the coach is public. Reviews at gyms that are not public are left out. */
+export async function listCoachReviews(
+  { database }: ServerDependencies,
+  coachId: string,
+  query: ReviewQuery,
+): Promise<Page<CoachReview>> {
+  const coachCount = await database.$count(coaches, and(eq(coaches.id, coachId), isCoachPublic));
+  if (coachCount === 0) throw createNotFoundError("coach");
+
+  const rows = await database
+    .select({
+      id: coachRatings.id,
+      rating: coachRatings.rating,
+      reply: coachRatings.reply,
+      reviewId: reviews.id,
+      gym: { id: gyms.id, name: gyms.name },
+      ...SHARED_FIELDS,
+    })
+    .from(coachRatings)
+    .innerJoin(reviews, eq(reviews.id, coachRatings.reviewId))
+    .innerJoin(users, eq(users.id, reviews.userId))
+    .innerJoin(gyms, eq(gyms.id, reviews.gymId))
+    .where(and(eq(coachRatings.coachId, coachId), isGymPublic, matchReviewQuery(query)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(query.limit + 1);
+  return buildReviewPage(rows, query.limit);
+}
