@@ -1,0 +1,13 @@
+export function createListeners<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe: (listener: (value: Value) => void) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emitValue: (value: Value) => listeners.forEach((listener) => listener(value)),
+    getCount: () => listeners.size,
+  };
+}
