@@ -22,3 +22,13 @@ export interface Governorate {
  * Gym rows store the ids, so renaming or removing an id requires a migration.
  */
 export const GOVERNORATES: readonly Governorate[] = governorates;
+
+/** Resolves a gym's two ids. Returns undefined when the district is not in the governorate. */
+export function findArea(ids: {
+  governorate: string;
+  district: string;
+}): { governorate: Governorate; district: District } | undefined {
+  const governorate = GOVERNORATES.find(({ id }) => id === ids.governorate);
+  const district = governorate?.districts.find(({ id }) => id === ids.district);
+  return governorate && district && { governorate, district };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from "node:crypto";
+import { runTransaction, type Transaction } from "../db/database.js";
+import { isDatabaseUnavailable } from "../db/database-errors.js";
+import type { ServerDependencies } from "../dependencies.js";
+import { getPhotoKeys } from "../domain/photo-keys.js";
+import { ApiError, createNotFoundError } from "../lib/api-error.js";
+import { processPhoto } from "../lib/photo-processing.js";
+
+/** Converts a failure of `operation` to a 503. */
+async function awaitStorage<Result>(
+  { logger }: ServerDependencies,
+  operation: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation;
+  } catch (error) {
+    logger.error({ error }, "Photo storage failed");
+    throw new ApiError(503, "service_unavailable", "Photo storage is unavailable. Try again soon.");
+  }
+}
+
+/**
+ * Call it after the commit that removed the rows. It never rejects, because the request has
+ * succeeded by then; the key of a file that remains is logged.
+ */
+export async function deletePhotoFiles(
+  { photoStorage, logger }: ServerDependencies,
+  photoIds: readonly (string | null)[],
+): Promise<void> {
+  const keys = photoIds.flatMap((id) => (id === null ? [] : Object.values(getPhotoKeys(id))));
+  await Promise.all(
+    keys.map((key) =>
+      photoStorage.deleteFile(key).catch((error: unknown) => {
+        logger.error({ error, key }, "Deleting a photo file failed");
+      }),
+    ),
+  );
+}
+
+/**
+ * Stores both sizes of the uploaded `bytes`, then runs `saveRow` in a transaction. In this order
+ * no row ever refers to a missing file.
+ */
+export async function storePhoto<Result>(
+  dependencies: ServerDependencies,
+  bytes: Uint8Array,
+  saveRow: (transaction: Transaction, photoId: string) => Promise<Result>,
+): Promise<Result> {
+  const { database, photoStorage } = dependencies;
+  const files = await processPhoto(bytes);
+  const photoId = randomUUID();
+  const keys = getPhotoKeys(photoId);
+  try {
+    await awaitStorage(dependencies, photoStorage.putFile(keys.full, files.full));
+    await awaitStorage(dependencies, photoStorage.putFile(keys.thumbnail, files.thumbnail));
+    return await runTransaction(database, (transaction) => saveRow(transaction, photoId));
+  } catch (error) {
+    // When the connection is lost during COMMIT the row may exist, so its files must stay.
+    if (!isDatabaseUnavailable(error)) await deletePhotoFiles(dependencies, [photoId]);
+    throw error;
+  }
+}
+
+export async function getPhotoFile(
+  dependencies: ServerDependencies,
+  key: string,
+): Promise<Uint8Array> {
+  const bytes = await awaitStorage(dependencies, dependencies.photoStorage.getFile(key));
+  if (!bytes) throw createNotFoundError("photo");
+  return bytes;
+}
