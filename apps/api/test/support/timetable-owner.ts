@@ -1,0 +1,22 @@
+import type { gyms } from "../../src/db/schema/gyms.js";
+import type { Gym } from "../../src/schemas/gym.schema.js";
+import type { TestApp } from "./test-app.js";
+
+/** A published gym with one coach, its owner's requests, and the gym as a visitor reads it. */
+export async function createTimetableOwner(
+  { client, createUser, createGym, createCoach }: TestApp,
+  gymValues: Partial<typeof gyms.$inferInsert> = {},
+) {
+  const { id: ownerId, token } = await createUser();
+  const { id: gymId } = await createGym({ ownerId, ...gymValues });
+  const { id: coachId } = await createCoach({ gymId });
+  return {
+    gymId,
+    coachId,
+    sendRequest: (method: string, path: string, body?: object) =>
+      client.sendRequest(method, path, { token, body }),
+    getPublicGym: async (): Promise<Gym> => (await client.get(`/gyms/${gymId}`)).body,
+  };
+}
+
+export type TimetableOwner = Awaited<ReturnType<typeof createTimetableOwner>>;
