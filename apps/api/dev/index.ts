@@ -1,18 +1,21 @@
+import { fileURLToPath } from "node:url";
 import pg from "pg";
 import { systemClock } from "../src/adapters/clock.js";
+import { createDiskPhotoStorage } from "../src/adapters/disk-photo-storage.js";
 import { connectDatabase } from "../src/db/database.js";
 import { migrateDatabase } from "../src/db/migrate.js";
 import { createLogger } from "../src/lib/logger.js";
 import { runMain } from "../src/lib/run-main.js";
 import { startServer } from "../src/server.js";
 import { FakeMailer } from "../test/fakes/fake-mailer.js";
-import { FakePhotoStorage } from "../test/fakes/fake-photo-storage.js";
 import { runAdminStatement, SERVER_URL } from "../test/support/test-database.js";
 import { createDevelopmentApp } from "./development-app.js";
 import { FakeOfflineGeocoder } from "./fake-offline-geocoder.js";
 import { seedDatabaseIfEmpty } from "./seed/seed-database.js";
 import { storeMissingSeedPhotos } from "./seed/seed-photos.js";
 import { PORT, PUBLIC_BASE_URL } from "./settings.js";
+
+const PHOTO_DIRECTORY = fileURLToPath(new URL("../.data/photos", import.meta.url));
 
 async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -42,7 +45,7 @@ await runMain(async () => {
     database: await connectDatabase(SERVER_URL, logger),
     mailer: new FakeMailer(),
     geocoder: new FakeOfflineGeocoder(),
-    photoStorage: new FakePhotoStorage(),
+    photoStorage: await createDiskPhotoStorage(PHOTO_DIRECTORY),
     clock: systemClock,
     logger,
   };

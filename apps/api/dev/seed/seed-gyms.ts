@@ -1,9 +1,9 @@
-import { randomBytes } from "node:crypto";
 import { subDays } from "date-fns/subDays";
 import type { Transaction } from "../../src/db/database.js";
 import { gymPhotos, gyms } from "../../src/db/schema/gyms.js";
 import { GOVERNORATES } from "../../src/domain/governorates.js";
 import { normalizeSearchText } from "../../src/domain/search-text.js";
+import { generateVisitCodeSecret } from "../../src/domain/visit-code.js";
 import { getFictionalWhatsappNumber, getSeedId } from "./generated-values.js";
 import { CLASS_RECORDS, GYM_RECORDS, type GymRecord } from "./seed-data.js";
 import { SEED_PHOTOS } from "./seed-photos.js";
@@ -42,7 +42,7 @@ function buildGymRow(record: GymRecord, index: number, now: Date): typeof gyms.$
     timetableConfirmedAt: subDays(now, key === STALE_TIMETABLE_GYM_KEY ? 75 : index + 2),
     // Version 1 is the outdated code that the preview's scanner offers.
     visitCodeVersion: 2,
-    visitCodeSecret: randomBytes(32).toString("hex"),
+    visitCodeSecret: generateVisitCodeSecret(),
     createdAt: subDays(now, 190 - index),
   };
 }

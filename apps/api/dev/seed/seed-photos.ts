@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { gymPhotos } from "../../src/db/schema/gyms.js";
 import type { ServerDependencies } from "../../src/dependencies.js";
 import { getPhotoKeys } from "../../src/domain/photo-keys.js";
+import { processPhoto } from "../../src/lib/photo-processing.js";
 import { getSeedId } from "./generated-values.js";
 import { GYM_RECORDS } from "./seed-data.js";
 
@@ -21,12 +22,14 @@ export async function storeMissingSeedPhotos({
   photoStorage,
 }: Pick<ServerDependencies, "database" | "photoStorage">): Promise<void> {
   const photoRows = await database.select({ id: gymPhotos.id }).from(gymPhotos);
+  const filesByPhotoName: Record<string, Awaited<ReturnType<typeof processPhoto>>> = {};
   for (const { photoName, row } of SEED_PHOTOS) {
     const keys = getPhotoKeys(row.id);
     const isDeleted = !photoRows.some(({ id }) => id === row.id);
     if (isDeleted || (await photoStorage.getFile(keys.thumbnail))) continue;
-    const bytes = await readFile(new URL(`photos/${photoName}.jpg`, import.meta.url));
-    await photoStorage.putFile(keys.full, bytes);
-    await photoStorage.putFile(keys.thumbnail, bytes);
+    const photoUrl = new URL(`photos/${photoName}.jpg`, import.meta.url);
+    filesByPhotoName[photoName] ??= await processPhoto(await readFile(photoUrl));
+    await photoStorage.putFile(keys.full, filesByPhotoName[photoName].full);
+    await photoStorage.putFile(keys.thumbnail, filesByPhotoName[photoName].thumbnail);
   }
 }
