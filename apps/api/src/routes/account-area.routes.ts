@@ -1,4 +1,11 @@
 import type { App } from "../lib/app-types.js";
+import { registerAccountRoutes } from "./account.routes.js";
+import { registerAuthRoutes } from "./auth.routes.js";
+import { registerSavedGymRoutes } from "./saved-gym.routes.js";
 
 /** Sign-in, the account, saved gyms, moderation and the legal pages. */
-export function registerAccountAreaRoutes(_app: App): void {}
+export function registerAccountAreaRoutes(app: App): void {
+  registerAuthRoutes(app);
+  registerAccountRoutes(app);
+  registerSavedGymRoutes(app);
+}

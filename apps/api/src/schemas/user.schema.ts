@@ -1,5 +1,7 @@
 import { z } from "@hono/zod-openapi";
+import { TEXT_LENGTHS } from "../domain/limits.js";
 import { idSchema, localeSchema } from "./common.schema.js";
+import { publicText } from "./text.schema.js";
 
 export const userSchema = z
   .object({
@@ -11,3 +13,18 @@ export const userSchema = z
   })
   .openapi("User");
 export type User = z.infer<typeof userSchema>;
+
+export const userUpdateSchema = z
+  .object({
+    displayName: publicText(TEXT_LENGTHS.displayName)
+      .overwrite((displayName) => displayName.replace(/\s+/g, " "))
+      .optional(),
+    locale: localeSchema.optional(),
+  })
+  .refine((update) => Object.keys(update).length > 0, { params: { code: "required" } })
+  .openapi("UserUpdate");
+export type UserUpdate = z.infer<typeof userUpdateSchema>;
+
+export const accountDeletionSchema = z
+  .object({ confirmation: z.literal("DELETE") })
+  .openapi("AccountDeletion");

@@ -3,6 +3,7 @@ import { createdAtColumn, idColumn, WITH_TIME_ZONE } from "../columns.js";
 import { localeEnum, users } from "./users.js";
 
 export const codePurposeEnum = pgEnum("code_purpose", ["sign_in", "account_deletion"]);
+export type CodePurpose = (typeof codePurposeEnum.enumValues)[number];
 
 /** A row outlives its code by a day, because the limits per email address count rows. */
 export const signInCodes = pgTable(
