@@ -7,7 +7,7 @@ const SOURCE_DIRECTORY = "apps/mobile/src";
 const ALLOWED_IMPORTS = {
   types: [],
   domain: ["types"],
-  theme: ["domain"],
+  theme: ["domain", "types"],
   i18n: ["domain", "types"],
   adapters: ["domain", "theme", "components/ui", "hooks"],
   lib: ["adapters", "domain", "types"],
@@ -32,7 +32,7 @@ function createLayerConfig([layer, allowedLayers]) {
     },
     { regex: "^@/adapters/native/", message: "Only the entry point imports native adapters." },
     { regex: "^\\.\\./(?!.*assets/)", message: "Import from another directory through @/." },
-    { regex: "^\\./.*Screen$", message: "A screen never imports another screen." },
+    { regex: "^\\./\\w+Screen$", message: "A screen never imports another screen." },
   ];
   return {
     files: [`${SOURCE_DIRECTORY}/${layer}/**`],

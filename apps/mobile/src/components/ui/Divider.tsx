@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useColors } from "@/theme/color-scheme-context";
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().border }} />;
+}

@@ -1,0 +1,15 @@
+import { readBody, type ApiClient } from "@/lib/api-client";
+import type { Governorate, TimeZone } from "@/types/api.generated";
+
+export function fetchHealth(api: ApiClient): Promise<unknown> {
+  return readBody(api.GET("/health"));
+}
+
+export async function fetchGovernorates(api: ApiClient): Promise<Governorate[]> {
+  const { items } = await readBody(api.GET("/governorates"));
+  return items;
+}
+
+export function fetchTimeZone(api: ApiClient): Promise<TimeZone> {
+  return readBody(api.GET("/time-zone"));
+}
