@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RemoteImage } from "@/components/ui/RemoteImage";
+import { Selectable } from "@/components/ui/Selectable";
+import { Row } from "@/components/ui/Stack";
+import { useBottomPadding } from "@/hooks/ui/use-bottom-padding";
+import { createThemedStyles } from "@/theme/create-themed-styles";
+import { PAGE_MARGIN, SIZE } from "@/theme/metrics";
+import type { Photo } from "@/types/api.generated";
+
+interface PhotoStripProps {
+  photos: readonly Photo[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const paddingBottom = useBottomPadding();
+  return (
+    <Row role="radiogroup" gap="sm" justify="center" wrap style={[styles.strip, { paddingBottom }]}>
+      {photos.map((photo, index) => (
+        <Selectable
+          key={photo.id}
+          role="radio"
+          label={t("gym.photos.open", { position: index + 1, total: photos.length })}
+          isSelected={index === selectedIndex}
+          onPress={() => onSelect(index)}
+          style={[styles.thumbnail, index === selectedIndex && styles.selectedThumbnail]}
+        >
+          <RemoteImage url={photo.thumbnailUrl} />
+        </Selectable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { paddingHorizontal: PAGE_MARGIN },
+  thumbnail: {
+    width: SIZE.button,
+    height: SIZE.button,
+    overflow: "hidden",
+    opacity: 0.55,
+    borderRadius: 14,
+  },
+  selectedThumbnail: { opacity: 1, borderWidth: 2, borderColor: colors.accent },
+}));

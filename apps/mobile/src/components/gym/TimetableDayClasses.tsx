@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ClassSessionRow } from "@/components/timetable/ClassSessionRow";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Column } from "@/components/ui/Stack";
+import { useCurrentTime } from "@/context/CurrentTimeProvider";
+import { isLive, type TimetableDay } from "@/domain/timetable";
+import { useFormatters } from "@/i18n/use-formatters";
+import type { Gym } from "@/types/api.generated";
+
+export function TimetableDayClasses({ gym, day }: { gym: Gym; day: TimetableDay }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatWeekday } = useFormatters();
+  const { now } = useCurrentTime();
+  const { date, isClosed, classSessions } = day;
+  const weekday = formatWeekday(day.dayOfWeek);
+
+  if (isClosed && date !== null) {
+    return (
+      <ListRow
+        leading={<IconTile icon="lock-closed-outline" tone="warning" />}
+        title={t("gym.timetable.closedOnDate", { day: weekday, date: formatDate(date) })}
+        subtitle={t("gym.timetable.closedMessage")}
+      />
+    );
+  }
+  if (classSessions.length === 0) {
+    return (
+      <ListRow
+        leading={<IconTile icon="calendar-clear-outline" tone="neutral" />}
+        title={t("gym.timetable.noClassesOnDay", { day: weekday })}
+        subtitle={t("gym.timetable.chooseMarkedDay")}
+      />
+    );
+  }
+  return (
+    <Column gap="sm">
+      {classSessions.map((classSession) => (
+        <ClassSessionRow
+          key={classSession.id}
+          classSession={classSession}
+          detail={gym.coaches.find(({ id }) => id === classSession.coachId)?.name}
+          showsSport={gym.sports.length > 1}
+          isLive={date !== null && isLive({ classSession, date }, now)}
+        />
+      ))}
+    </Column>
+  );
+}

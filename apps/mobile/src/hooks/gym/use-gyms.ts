@@ -1,0 +1,69 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useApi } from "@/context/api-context";
+import type { GymSearch } from "@/domain/gym-filters";
+import { useIsOffline } from "@/hooks/ui/use-is-offline";
+import { flattenPages, PAGING_OPTIONS, type Page, type PagedQuery } from "@/lib/paging";
+import { queryKeys } from "@/lib/query-keys";
+import { fetchGym, fetchGymReviews, fetchGyms } from "@/services/gym-service";
+import type { Gym, GymPage, ReviewPage } from "@/types/api.generated";
+
+export function useGymList(search: GymSearch): PagedQuery<GymPage> {
+  const api = useApi();
+  const isOffline = useIsOffline();
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: queryKeys.public.gymList(search),
+    queryFn: ({ pageParam }) => fetchGyms(api, search, pageParam),
+    // The previous results stay while new ones load. Offline they would pose as the new results.
+    placeholderData: isOffline ? undefined : keepPreviousData,
+  });
+}
+
+/** A list item is a whole gym, so a gym from any cached list opens at once, and offline. */
+export function useGym(gymId: string): UseQueryResult<Gym> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const listedGym = useMemo(() => findListedGym(queryClient, gymId), [queryClient, gymId]);
+  return useQuery({
+    queryKey: queryKeys.public.gym(gymId),
+    queryFn: () => fetchGym(api, gymId),
+    initialData: listedGym?.gym,
+    initialDataUpdatedAt: listedGym?.updatedAt,
+  });
+}
+
+export function useGymReviews(gymId: string): PagedQuery<ReviewPage> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: queryKeys.public.gymReviews(gymId),
+    queryFn: ({ pageParam }) => fetchGymReviews(api, gymId, pageParam),
+  });
+}
+
+/** Returns the newest copy of the gym in a cached list. */
+function findListedGym(
+  queryClient: QueryClient,
+  gymId: string,
+): { gym: Gym; updatedAt: number } | undefined {
+  const listQueries = [queryKeys.public.gymLists, queryKeys.account.savedGymList]
+    .flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
+  for (const { queryKey, state } of listQueries) {
+    const gyms = flattenPages(queryClient.getQueryData<InfiniteData<Page<Gym>>>(queryKey));
+    const gym = gyms.find(({ id }) => id === gymId);
+    // The time 0 makes a copy from an invalidated list stale, so it is fetched again.
+    if (gym) return { gym, updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt };
+  }
+  return undefined;
+}

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { AccountScreen } from "@/screens/account/AccountScreen";
+import { ExploreScreen } from "@/screens/explore/ExploreScreen";
+import { FloatingTabBar } from "./FloatingTabBar";
+import type { TabRoutes } from "./routes";
+import { useDeepLinks } from "./use-deep-links";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  useDeepLinks();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}
