@@ -1,9 +1,18 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { BackHandler, Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDiscardConfirmation } from "@/hooks/ui/use-discard-confirmation";
+import { useIsOriginScreenVisible } from "@/hooks/ui/use-is-origin-screen-visible";
 import { useStableCallback } from "@/hooks/ui/use-stable-callback";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -31,6 +40,7 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
   const topInset = useSafeAreaInsets().top + SPACING.md;
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const confirmDiscard = useDiscardConfirmation();
+  const isVisible = useIsOriginScreenVisible();
 
   const requestClose = useStableCallback(async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
@@ -43,12 +53,16 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (!isVisible) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [requestClose]);
+  }, [isVisible, requestClose]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={requestClose} />,
@@ -70,6 +84,7 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
       enableContentPanningGesture={!isFullHeight}
       enablePanDownToClose={!hasUnsavedChanges}
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={Container}
       backdropComponent={renderBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -81,6 +96,20 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
     >
       <SheetContext value={sheetState}>{children}</SheetContext>
     </BottomSheetModal>
+  );
+}
+
+/** Hides the sheet, with its state intact, while another screen such as Sign in is on top. */
+function Container({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const isVisible = useIsOriginScreenVisible();
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[StyleSheet.absoluteFill, styles.container, !isVisible && styles.hidden]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -112,6 +141,8 @@ function Handle(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { pointerEvents: "box-none" },
+  hidden: { opacity: 0, transform: [{ translateY: "100%" }] },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   background: {
     pointerEvents: "none",
