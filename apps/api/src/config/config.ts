@@ -72,21 +72,23 @@ function parseEnvironment<Output>(
   throw new Error(`Invalid environment: ${problems.join("; ")}.`);
 }
 
-function loadPhotoStorageConfig(environment: NodeJS.ProcessEnv): ServerConfig["photoStorage"] {
-  const directory = environment.PHOTO_DIRECTORY;
-  if (Boolean(directory) === Boolean(environment.S3_ENDPOINT)) {
-    throw new Error("Invalid environment: set exactly one of PHOTO_DIRECTORY and S3_ENDPOINT.");
-  }
-  if (directory) return { kind: "disk", directory };
+export function loadS3Config(environment: NodeJS.ProcessEnv): S3Config {
   const variables = parseEnvironment(s3EnvironmentSchema, environment);
   return {
-    kind: "s3",
     endpoint: variables.S3_ENDPOINT,
     region: variables.S3_REGION,
     bucket: variables.S3_BUCKET,
     accessKey: variables.S3_ACCESS_KEY,
     secretKey: variables.S3_SECRET_KEY,
   };
+}
+
+function loadPhotoStorageConfig(environment: NodeJS.ProcessEnv): ServerConfig["photoStorage"] {
+  const directory = environment.PHOTO_DIRECTORY;
+  if (Boolean(directory) === Boolean(environment.S3_ENDPOINT)) {
+    throw new Error("Invalid environment: set exactly one of PHOTO_DIRECTORY and S3_ENDPOINT.");
+  }
+  return directory ? { kind: "disk", directory } : { kind: "s3", ...loadS3Config(environment) };
 }
 
 /** For scripts that need the database and no other setting. */

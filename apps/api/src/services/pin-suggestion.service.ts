@@ -1,4 +1,5 @@
 import type { ServerDependencies } from "../dependencies.js";
+import { normalizeDigits } from "../domain/digits.js";
 import type { Locale } from "../domain/enums.js";
 import { type District, findArea, type Governorate } from "../domain/governorates.js";
 import type { PinSuggestion } from "../schemas/listing.schema.js";
@@ -44,9 +45,10 @@ export async function suggestPin(
   const area = findArea(gym);
   if (!area) throw new Error(`District ${gym.district} is not in governorate ${gym.governorate}.`);
 
+  const address = normalizeDigits(gym.address);
   // The area's names are written in the script of the address, so that a query has one language.
-  const locale = /\p{Script=Arabic}/u.test(gym.address) ? "ar" : "en";
-  for (const { precision, text } of buildQueries(gym.address, area, locale)) {
+  const locale = /\p{Script=Arabic}/u.test(address) ? "ar" : "en";
+  for (const { precision, text } of buildQueries(address, area, locale)) {
     const result = await dependencies.geocoder.geocodeAddress(text, locale);
     if (result.status === "found") return { lat: result.lat, lng: result.lng, precision };
     if (result.status === "unavailable") break;

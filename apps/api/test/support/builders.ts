@@ -67,6 +67,12 @@ export function createBuilders({
     });
   }
 
+  /** `createGym` with a new owner, and that owner's bearer `token`. */
+  async function createOwnedGym(values: Values<typeof gyms> = {}) {
+    const owner = await createUser();
+    return { gym: await createGym({ ...values, ownerId: owner.id }), token: owner.token };
+  }
+
   /** Also stores `bytes` as both of its files. */
   async function createGymPhoto(
     values: Values<typeof gymPhotos, "gymId">,
@@ -179,6 +185,7 @@ export function createBuilders({
   return {
     createUser,
     createGym,
+    createOwnedGym,
     createGymPhoto,
     createClassSession,
     createClosure,
