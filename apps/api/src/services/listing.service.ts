@@ -1,4 +1,5 @@
 import { and, desc, eq, type SQL } from "drizzle-orm";
+import { hasOpenInvitation } from "../db/coach-links.js";
 import { buildGymFields } from "../db/json/gym-json.js";
 import { buildJsonObject } from "../db/json/json-builders.js";
 import { gymCoaches } from "../db/schema/coaches.js";
@@ -25,7 +26,7 @@ async function selectListings(
         suspensionReason: gyms.suspensionReason,
         pendingInvitationCount: database.$count(
           gymCoaches,
-          and(eq(gymCoaches.gymId, gyms.id), eq(gymCoaches.status, "invited")),
+          and(eq(gymCoaches.gymId, gyms.id), hasOpenInvitation),
         ),
       }),
     })
