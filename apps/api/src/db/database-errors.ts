@@ -1,8 +1,9 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+// SQLSTATE classes: connection exception, insufficient resources, object not in prerequisite
+// state (a database that accepts no connections), and operator intervention (shutdown, timeout).
+const UNAVAILABLE_SQLSTATE = /^(08|53|55|57)/;
 
 /** Marks a connection failure that did not pass through Drizzle. */
 export class DatabaseUnavailableError extends Error {
