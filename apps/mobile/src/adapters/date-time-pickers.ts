@@ -1,6 +1,6 @@
 import type { ComponentType } from "react";
 
-interface PickerProps<Value> {
+export interface PickerProps<Value> {
   title: string;
   value: Value;
   onSelect: (value: Value) => void;

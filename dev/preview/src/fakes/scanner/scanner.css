@@ -1,0 +1,31 @@
+.scanner {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  background: #000;
+}
+.scanner-wall {
+  width: 100%;
+  height: 100%;
+  scale: 1.06;
+  filter: blur(5px);
+}
+.scanner[data-torch="true"] .scanner-wall {
+  filter: blur(5px) brightness(1.6);
+}
+.scanner-poster {
+  position: absolute;
+  top: 46%;
+  left: 50%;
+  display: grid;
+  gap: 6px;
+  padding: 14px 14px 8px;
+  border: 0;
+  background: #fff;
+  box-shadow: 0 6px 18px #0008;
+  color: #000;
+  font: 12px var(--font);
+  cursor: pointer;
+  translate: -50% -50%;
+  rotate: -3deg;
+}
