@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "@/components/ui/Avatar";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { Column, Row } from "@/components/ui/Stack";
+import { Tag, TagGroup } from "@/components/ui/Tag";
+import { Text } from "@/components/ui/Text";
+import type { User } from "@/types/api.generated";
+
+interface ProfileCardProps {
+  user: User;
+  onEditName: () => void;
+}
+
+export function ProfileCard({ user, onEditName }: ProfileCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { displayName } = user;
+  return (
+    <Card>
+      <Row gap="md">
+        {displayName ? (
+          <Avatar name={displayName} size="medium" />
+        ) : (
+          <IconTile icon="person-outline" />
+        )}
+        <Column fill gap="sm">
+          <Column>
+            <Text variant="section" numberOfLines={2}>
+              {displayName ?? t("account.addName")}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+              {user.email}
+            </Text>
+          </Column>
+          {user.isModerator && (
+            <TagGroup>
+              <Tag label={t("account.roles.moderator")} />
+            </TagGroup>
+          )}
+        </Column>
+        <IconButton icon="pencil" label={t("account.editName")} onPress={onEditName} />
+      </Row>
+    </Card>
+  );
+}

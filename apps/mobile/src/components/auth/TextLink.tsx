@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ScalePressable } from "@/components/ui/ScalePressable";
+import { Text } from "@/components/ui/Text";
+import { SIZE } from "@/theme/metrics";
+
+interface TextLinkProps {
+  label: string;
+  role?: "button" | "link";
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** Unlike a text `Button` it has no side padding, so it lines up with the paragraph above it. */
+export function TextLink({
+  label,
+  role = "button",
+  isDisabled = false,
+  onPress,
+}: TextLinkProps): ReactNode {
+  return (
+    <ScalePressable role={role} disabled={isDisabled} onPress={onPress} style={styles.link}>
+      <Text
+        weight={isDisabled ? "regular" : "semibold"}
+        color={isDisabled ? "secondaryText" : "accent"}
+      >
+        {label}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: SIZE.touchTarget, justifyContent: "center" },
+});

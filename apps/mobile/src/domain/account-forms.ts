@@ -1,0 +1,29 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+import { cleanText, normalizeDigits } from "./typed-input";
+
+const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
+
+type EmailValues = { email: string };
+export type DisplayNameValues = { displayName: string };
+
+export function createEmailSchema(t: TFunction): z.ZodType<EmailValues, EmailValues> {
+  return z.object({
+    email: z
+      .string()
+      .overwrite((email) => normalizeDigits(email).toLowerCase())
+      .check(z.email(t("auth.emailInvalid"))),
+  });
+}
+
+export function createDisplayNameSchema(
+  t: TFunction,
+): z.ZodType<DisplayNameValues, DisplayNameValues> {
+  return z.object({
+    displayName: z
+      .string()
+      .overwrite(cleanText)
+      .min(DISPLAY_NAME_LENGTH.min, t("common.errors.too_short", DISPLAY_NAME_LENGTH))
+      .max(DISPLAY_NAME_LENGTH.max, t("common.errors.too_long", DISPLAY_NAME_LENGTH)),
+  });
+}
