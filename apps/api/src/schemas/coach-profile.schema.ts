@@ -22,7 +22,12 @@ export const coachProfileInputSchema = z
 export type CoachProfileInput = z.infer<typeof coachProfileInputSchema>;
 
 const linkedGymSchema = z
-  .object({ ...gymSummarySchema.shape, ...coachLinkSchema.shape, isPublic: z.boolean() })
+  .object({
+    ...gymSummarySchema.shape,
+    ...coachLinkSchema.shape,
+    sports: z.array(sportSchema),
+    isPublic: z.boolean(),
+  })
   .openapi("LinkedGym");
 export type LinkedGym = z.infer<typeof linkedGymSchema>;
 

@@ -7,6 +7,7 @@ export const STORAGE_KEYS = {
   filters: "gawla.filters",
   queryCache: "gawla.queryCache",
   viewLog: "gawla.viewLog",
+  coachProfileDraft: "gawla.coachProfileDraft",
   reviewDrafts: "gawla.reviewDrafts",
   pendingScan: "gawla.pendingScan",
   pendingPhotoSelection: "gawla.pendingPhotoSelection",

@@ -6,6 +6,7 @@ import type {
   CoachProfile,
   CoachProfileInput,
 } from "@/types/api.generated";
+import { buildPhotoRequestOptions } from "./photo-service";
 
 /** Resolves to null when the user has no coach profile. */
 export async function fetchCoachProfile(api: ApiClient): Promise<CoachProfile | null> {
@@ -19,6 +20,10 @@ export async function fetchCoachProfile(api: ApiClient): Promise<CoachProfile | 
 
 export function saveCoachProfile(api: ApiClient, body: CoachProfileInput): Promise<CoachProfile> {
   return readBody(api.PUT("/me/coach-profile", { body }));
+}
+
+export function replaceCoachPhoto(api: ApiClient, jpegBytes: ArrayBuffer): Promise<CoachProfile> {
+  return readBody(api.PUT("/me/coach-profile/photo", { ...buildPhotoRequestOptions(jpegBytes) }));
 }
 
 export function removeCoachPhoto(api: ApiClient): Promise<CoachProfile> {

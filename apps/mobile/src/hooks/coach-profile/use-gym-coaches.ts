@@ -1,6 +1,7 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { useApi } from "@/context/api-context";
 import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
+import { useListingMutation } from "@/hooks/listing/use-listing-mutation";
 import { queryKeys } from "@/lib/query-keys";
 import {
   acceptInvitation,
@@ -11,7 +12,6 @@ import {
   renameCoach,
 } from "@/services/gym-coach-service";
 import type { CoachClaimInput, CoachNameInput, GymCoach } from "@/types/api.generated";
-import { useCoachMutation } from "./use-coach-mutation";
 
 /** The active and invited coaches of a gym that the user owns. */
 export function useGymCoaches(gymId: string): UseQueryResult<GymCoach[]> {
@@ -30,7 +30,7 @@ export function useAddCoachByName(
   gymId: string,
 ): UseMutationResult<GymCoach, Error, CoachNameInput> {
   const api = useApi();
-  return useCoachMutation({ mutationFn: (input) => addCoachByName(api, gymId, input) });
+  return useListingMutation({ mutationFn: (input) => addCoachByName(api, gymId, input) });
 }
 
 export function useRenameCoach(
@@ -38,7 +38,7 @@ export function useRenameCoach(
   coachId: string,
 ): UseMutationResult<GymCoach, Error, CoachNameInput> {
   const api = useApi();
-  return useCoachMutation({ mutationFn: (input) => renameCoach(api, gymId, coachId, input) });
+  return useListingMutation({ mutationFn: (input) => renameCoach(api, gymId, coachId, input) });
 }
 
 export function useRemoveGymCoach(
@@ -46,7 +46,7 @@ export function useRemoveGymCoach(
   coachId: string,
 ): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useCoachMutation({ mutationFn: () => removeGymCoach(api, gymId, coachId) });
+  return useListingMutation({ mutationFn: () => removeGymCoach(api, gymId, coachId) });
 }
 
 export function useAcceptInvitation(
@@ -54,7 +54,9 @@ export function useAcceptInvitation(
   coachId: string,
 ): UseMutationResult<void, Error, CoachClaimInput> {
   const api = useApi();
-  return useCoachMutation({ mutationFn: (claim) => acceptInvitation(api, gymId, coachId, claim) });
+  return useListingMutation({
+    mutationFn: (claim) => acceptInvitation(api, gymId, coachId, claim),
+  });
 }
 
 export function useDeclineInvitation(
@@ -62,5 +64,5 @@ export function useDeclineInvitation(
   coachId: string,
 ): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useCoachMutation({ mutationFn: () => declineInvitation(api, gymId, coachId) });
+  return useListingMutation({ mutationFn: () => declineInvitation(api, gymId, coachId) });
 }

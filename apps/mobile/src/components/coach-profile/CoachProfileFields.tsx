@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { Controller, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { SportsField } from "@/components/listing/SportsField";
+import { WhatsappField } from "@/components/listing/WhatsappField";
+import { FormTextField } from "@/components/ui/FormTextField";
+import type { CoachProfileValues } from "@/hooks/coach-profile/use-coach-profile-draft";
+import type { CoachProfileInput } from "@/types/api.generated";
+import { MAX_BIO_LENGTH } from "./coach-form-schemas";
+
+interface CoachProfileFieldsProps {
+  control: Control<CoachProfileValues, unknown, CoachProfileInput>;
+}
+
+export function CoachProfileFields({ control }: CoachProfileFieldsProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("coachProfile.editor.name")}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="sports"
+        render={({ field, fieldState }) => (
+          <SportsField
+            label={t("coachProfile.editor.sports")}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="experienceYears"
+        label={t("coachProfile.editor.experienceYears")}
+        keyboardType="number-pad"
+      />
+      <FormTextField
+        control={control}
+        name="bio"
+        label={t("coachProfile.editor.bio")}
+        placeholder={t("coachProfile.editor.bioPlaceholder")}
+        characterLimit={MAX_BIO_LENGTH}
+        multiline
+      />
+      <WhatsappField
+        control={control}
+        name="whatsapp"
+        hint={t("coachProfile.editor.whatsappHint")}
+      />
+    </>
+  );
+}
