@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Sport } from "@/types/api.generated";
 import type { Coordinates } from "./coordinates";
 import { LEVELS, SPORTS } from "./sports";
 
@@ -34,4 +35,12 @@ export interface GymSearch {
   /** Set while "Near me" is on. */
   position: Coordinates | null;
   query: string;
+}
+
+export function toggleSport(filters: GymFilters, sport: Sport): GymFilters {
+  // The fixed order gives one query key for one selection, whichever sport was chosen first.
+  const sports = SPORTS.filter((candidate) =>
+    candidate === sport ? !filters.sports.includes(sport) : filters.sports.includes(candidate),
+  );
+  return { ...filters, sports };
 }

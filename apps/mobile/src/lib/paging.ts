@@ -24,6 +24,9 @@ export const PAGING_OPTIONS: PagingOptions = {
 export function flattenPages<Item extends { id: string }>(
   data: InfiniteData<Page<Item>> | undefined,
 ): Item[] {
-  const items = data?.pages.flatMap((page) => page.items) ?? [];
+  return removeDuplicates(data?.pages.flatMap((page) => page.items) ?? []);
+}
+
+export function removeDuplicates<Item extends { id: string }>(items: readonly Item[]): Item[] {
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }

@@ -22,7 +22,8 @@ export const queryKeys = {
     gymMarkers: (filters: GymFilters, query: string) =>
       ["public", "gymMarkers", filters, query] as const,
     gym: (gymId: string) => ["public", "gym", gymId] as const,
-    classSessions: (filters: GymFilters) => ["public", "classSessions", filters] as const,
+    scheduledClasses: (kind: string, filters: GymFilters) =>
+      ["public", "scheduledClasses", kind, filters] as const,
     coachSearch: (query: string) => ["public", "coachSearch", query] as const,
     coach: (coachId: string) => ["public", "coach", coachId] as const,
     reviews: ["public", "reviews"],

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { CoachDetailScreen } from "@/screens/coach/CoachDetailScreen";
 import { GymDetailScreen } from "@/screens/gym/GymDetailScreen";
 import { GymPhotosScreen } from "@/screens/gym/GymPhotosScreen";
 import { GymReviewsScreen } from "@/screens/gym/GymReviewsScreen";
 import { renderAccountScreens } from "./account-screens";
 import { renderCoachScreens } from "./coach-screens";
 import { renderDashboardScreens } from "./dashboard-screens";
-import { renderDiscoveryScreens } from "./discovery-screens";
 import { renderListingScreens } from "./listing-screens";
 import { renderModerationScreens } from "./moderation-screens";
 import { renderReviewScreens } from "./review-screens";
@@ -25,7 +25,7 @@ export function RootNavigator(): ReactNode {
         options={{ animation: "fade", gestureEnabled: false }}
       />
       <RootStack.Screen name="GymReviews" component={GymReviewsScreen} />
-      {renderDiscoveryScreens()}
+      <RootStack.Screen name="CoachDetail" component={CoachDetailScreen} />
       {renderAccountScreens()}
       {renderReviewScreens()}
       {renderListingScreens()}

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { AccountScreen } from "@/screens/account/AccountScreen";
 import { ExploreScreen } from "@/screens/explore/ExploreScreen";
+import { NowScreen } from "@/screens/now/NowScreen";
+import { SavedScreen } from "@/screens/saved/SavedScreen";
 import { FloatingTabBar } from "./FloatingTabBar";
 import type { TabRoutes } from "./routes";
 import { useDeepLinks } from "./use-deep-links";
@@ -16,6 +18,8 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Now" component={NowScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

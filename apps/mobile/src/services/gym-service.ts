@@ -1,7 +1,7 @@
 import type { GymFilters, GymSearch } from "@/domain/gym-filters";
 import { readBody, type ApiClient } from "@/lib/api-client";
 import type { Cursor } from "@/lib/paging";
-import type { EventInput, Gym, GymPage, paths, ReviewPage } from "@/types/api.generated";
+import type { EventInput, Gym, GymMarker, GymPage, paths, ReviewPage } from "@/types/api.generated";
 
 type FilterParameters = NonNullable<paths["/gym-markers"]["get"]["parameters"]["query"]>;
 
@@ -25,6 +25,16 @@ export function fetchGyms(api: ApiClient, search: GymSearch, cursor: Cursor): Pr
   const filterParameters = buildFilterParameters(search.filters, search.query);
   const query = { ...filterParameters, ...search.position, cursor };
   return readBody(api.GET("/gyms", { params: { query } }));
+}
+
+export async function fetchGymMarkers(
+  api: ApiClient,
+  filters: GymFilters,
+  searchQuery: string,
+): Promise<GymMarker[]> {
+  const query = buildFilterParameters(filters, searchQuery);
+  const { items } = await readBody(api.GET("/gym-markers", { params: { query } }));
+  return items;
 }
 
 export function fetchGym(api: ApiClient, id: string): Promise<Gym> {

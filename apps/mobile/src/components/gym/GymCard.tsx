@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { RatingLabel } from "@/components/rating/RatingLabel";
+import { SaveGymButton } from "@/components/saved/SaveGymButton";
 import { Divider } from "@/components/ui/Divider";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -61,6 +62,10 @@ export const GymCard = memo(function GymCard({ gym }: GymCardProps): ReactNode {
           <NextClassLine schedule={gym} classSessionIds={matchingClassSessionIds} />
         </View>
       </ScalePressable>
+      {/* A sibling of the card, because screen readers skip a control inside another. */}
+      <View style={styles.saveButton}>
+        <SaveGymButton gym={gym} variant="overPhoto" />
+      </View>
     </View>
   );
 });
@@ -91,6 +96,7 @@ export function GymCardsSkeleton(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { overflow: "hidden", borderRadius: RADIUS.card, backgroundColor: colors.surface },
   cover: { height: COVER_HEIGHT, backgroundColor: colors.input },
+  saveButton: { position: "absolute", top: 10, end: 10 },
   badge: { padding: SPACING.md },
   body: { gap: 10, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
 }));

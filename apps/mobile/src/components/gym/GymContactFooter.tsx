@@ -5,26 +5,13 @@ import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { Row } from "@/components/ui/Stack";
-import { buildDirectionsUrl, buildWhatsAppUrl } from "@/domain/external-urls";
-import { useSendTapEvent } from "@/hooks/gym/use-gym-events";
-import { useOpenUrl } from "@/hooks/ui/use-open-url";
+import { useOpenDirections, useOpenGymChat } from "@/hooks/gym/use-gym-links";
 import type { Gym } from "@/types/api.generated";
 
 export function GymContactFooter({ gym }: { gym: Gym }): ReactNode {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
-  const sendTapEvent = useSendTapEvent(gym.id);
-
-  // Each event starts before its link opens, because the system may suspend this app afterwards.
-  function openWhatsApp(): void {
-    sendTapEvent("whatsapp");
-    openUrl(buildWhatsAppUrl(gym.whatsapp, t("gym.greeting", { name: gym.name })));
-  }
-
-  function openDirections(): void {
-    sendTapEvent("directions");
-    openUrl(buildDirectionsUrl(gym));
-  }
+  const openWhatsApp = useOpenGymChat(gym);
+  const openDirections = useOpenDirections(gym);
 
   return (
     <View>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Section } from "@/components/ui/Section";
 import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { useViewEvent } from "@/hooks/gym/use-gym-events";
+import { useViewEvent } from "@/hooks/gym/use-view-event";
 import { useRefreshControl, type Refetch } from "@/hooks/ui/use-refresh-control";
 import { PAGE_MARGIN, SPACING } from "@/theme/metrics";
 import type { Gym } from "@/types/api.generated";

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SaveGymButton } from "@/components/saved/SaveGymButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import type { Gym } from "@/types/api.generated";
@@ -24,6 +25,7 @@ export function GymDetailHeader({ gym, isOverPhoto }: GymDetailHeaderProps): Rea
       {isFocused && isOverPhoto && <StatusBar style="light" />}
       <ScreenHeader title={isOverPhoto ? undefined : gym.name} backVariant={variant}>
         <ShareGymButton gym={gym} variant={variant} />
+        <SaveGymButton gym={gym} variant={variant} />
       </ScreenHeader>
     </View>
   );

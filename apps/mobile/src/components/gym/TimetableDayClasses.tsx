@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ClassSessionRow } from "@/components/timetable/ClassSessionRow";
+import { NoClassesRow } from "@/components/timetable/NoClassesRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Column } from "@/components/ui/Stack";
@@ -25,15 +26,7 @@ export function TimetableDayClasses({ gym, day }: { gym: Gym; day: TimetableDay 
       />
     );
   }
-  if (classSessions.length === 0) {
-    return (
-      <ListRow
-        leading={<IconTile icon="calendar-clear-outline" tone="neutral" />}
-        title={t("gym.timetable.noClassesOnDay", { day: weekday })}
-        subtitle={t("gym.timetable.chooseMarkedDay")}
-      />
-    );
-  }
+  if (classSessions.length === 0) return <NoClassesRow dayOfWeek={day.dayOfWeek} />;
   return (
     <Column gap="sm">
       {classSessions.map((classSession) => (

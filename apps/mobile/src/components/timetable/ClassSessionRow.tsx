@@ -1,17 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { LiveBadge } from "@/components/gym/LiveBadge";
 import { Column, Row } from "@/components/ui/Stack";
 import { Tag, TagGroup } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import { useFormatters } from "@/i18n/use-formatters";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS } from "@/theme/metrics";
 import type { ClassSession } from "@/types/api.generated";
-
-/** Below this width, divided by the text size, a price column would squeeze the title. */
-const MIN_WIDTH_FOR_PRICE_COLUMN = 350;
 
 interface ClassSessionRowProps {
   classSession: ClassSession;
@@ -20,6 +17,8 @@ interface ClassSessionRowProps {
   /** For a gym with several sports, where a title such as "Sparring" does not say which. */
   showsSport?: boolean;
   isLive?: boolean;
+  /** Puts the price under the title, which leaves the end of the row free. */
+  isNarrow?: boolean;
 }
 
 export function ClassSessionRow({
@@ -27,12 +26,12 @@ export function ClassSessionRow({
   detail,
   showsSport = false,
   isLive = false,
+  isNarrow = false,
 }: ClassSessionRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatAmount, formatDetails, formatPrice, formatTime } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const hasPriceColumn = width / fontScale >= MIN_WIDTH_FOR_PRICE_COLUMN;
+  const hasPriceColumn = !useIsNarrow() && !isNarrow;
 
   const { title, isWomenOnly, isForKids, priceEgp } = classSession;
   const sportName = t(`common.sports.${classSession.sport}`);

@@ -3,35 +3,69 @@ import { View } from "react-native";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { Icon, type IconName } from "./Icon";
+import { ScalePressable } from "./ScalePressable";
 import { Selectable } from "./Selectable";
 import { Text } from "./Text";
 
-interface ChipProps {
+interface PillProps {
   label: string;
   isSelected: boolean;
-  onPress: () => void;
   icon?: IconName;
+  endIcon?: IconName;
+}
+
+interface ChipProps extends Omit<PillProps, "endIcon"> {
+  onPress: () => void;
   role?: "checkbox" | "radio";
 }
 
 export function Chip({ icon, role = "checkbox", ...props }: ChipProps): ReactNode {
-  const styles = useStyles();
-  const foreground = props.isSelected ? "onAccent" : "text";
   return (
-    <Selectable {...props} role={role} style={styles.touchTarget}>
-      <View style={[styles.pill, props.isSelected && styles.selectedPill]}>
-        {icon && <Icon name={icon} size={16} color={foreground} />}
-        <Text weight="medium" color={foreground}>
-          {props.label}
-        </Text>
-      </View>
+    <Selectable {...props} role={role} style={useStyles().touchTarget}>
+      <Pill label={props.label} isSelected={props.isSelected} icon={icon} />
     </Selectable>
+  );
+}
+
+interface RemovableChipProps {
+  label: string;
+  accessibilityLabel: string;
+  onRemove: () => void;
+}
+
+export function RemovableChip({
+  label,
+  accessibilityLabel,
+  onRemove,
+}: RemovableChipProps): ReactNode {
+  return (
+    <ScalePressable
+      aria-label={accessibilityLabel}
+      onPress={onRemove}
+      style={useStyles().touchTarget}
+    >
+      <Pill label={label} isSelected endIcon="close" />
+    </ScalePressable>
   );
 }
 
 /** Lays chips out in rows that wrap. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
   return <View style={useStyles().group}>{children}</View>;
+}
+
+function Pill({ label, isSelected, icon, endIcon }: PillProps): ReactNode {
+  const styles = useStyles();
+  const foreground = isSelected ? "onAccent" : "text";
+  return (
+    <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      {icon && <Icon name={icon} size={16} color={foreground} />}
+      <Text weight="medium" color={foreground}>
+        {label}
+      </Text>
+      {endIcon && <Icon name={endIcon} size={16} color={foreground} />}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -42,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.input,
   },

@@ -4,9 +4,19 @@ import { useErrorTranslator } from "@/hooks/ui/use-error-translator";
 import { Notice } from "./Notice";
 
 /** Shows why a write failed. It renders nothing while `error` is null. */
-export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
+export function ErrorNotice({
+  error,
+  detail,
+}: {
+  error: Error | null;
+  detail?: string;
+}): ReactNode {
   const { translateError } = useErrorTranslator();
   const message = error ? translateError(error) : undefined;
   useAnnouncement(message);
-  return message !== undefined && <Notice tone="danger" icon="alert-circle" title={message} />;
+  return (
+    message !== undefined && (
+      <Notice tone="danger" icon="alert-circle" title={message} message={detail} />
+    )
+  );
 }

@@ -16,6 +16,7 @@ interface OptionSheetProps<Value> {
   value: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  footer?: ReactNode;
 }
 
 /** A sheet that selects one option and closes. */
@@ -25,10 +26,11 @@ export function OptionSheet<Value extends string | number | null>({
   value,
   onSelect,
   onClose,
+  footer,
 }: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet onClose={onClose}>
-      <SheetLayout title={title}>
+      <SheetLayout title={title} footer={footer}>
         <Column role="radiogroup" aria-label={title}>
           {options.map((option) => (
             <OptionRow

@@ -1,17 +1,12 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useBottomPadding } from "@/hooks/ui/use-bottom-padding";
-import { useRefreshControl, type Refetch } from "@/hooks/ui/use-refresh-control";
+import type { ListRenderItem } from "@shopify/flash-list";
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Refetch } from "@/hooks/ui/use-refresh-control";
 import { flattenPages, type Page, type PagedQuery } from "@/lib/paging";
-import { useColors } from "@/theme/color-scheme-context";
-import { PAGE_MARGIN, SPACING } from "@/theme/metrics";
-import { Button } from "./Button";
-import { ErrorNotice } from "./ErrorNotice";
+import { SPACING } from "@/theme/metrics";
+import { List } from "./List";
+import { NextPageStatus } from "./NextPageStatus";
 import { QueryView } from "./QueryView";
-import { Column } from "./Stack";
 
 interface PagedListProps<Item> {
   query: PagedQuery<Page<Item>>;
@@ -23,9 +18,10 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** Replaces `query.refetch` for pull to refresh, where the header has data of its own. */
   onRefresh?: Refetch;
+  scrollResetKey?: unknown;
 }
 
-/** A screen's main list, with paging, pull to refresh and all the states of its query. */
+/** A `List` of a paged query, with all the states of that query. */
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
@@ -33,77 +29,29 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   onRefresh = query.refetch,
+  scrollResetKey,
 }: PagedListProps<Item>): ReactNode {
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(listRef);
-  const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(onRefresh);
   const items = useMemo(() => flattenPages(query.data), [query.data]);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
-    <FlashList
-      ref={listRef}
+    <List
       data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
-      ItemSeparatorComponent={ItemSeparator}
+      onRefresh={onRefresh}
+      scrollResetKey={scrollResetKey}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>
           {() => emptyState}
         </QueryView>
       }
-      ListFooterComponent={
-        query.hasNextPage ? <NextPageStatus query={query} onLoad={loadNextPage} /> : null
-      }
-      onEndReached={loadNextPage}
+      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+      ListFooterComponentStyle={styles.footer}
       onEndReachedThreshold={1.5}
-      // The default keeps the first old row in view, which hides rows that a refresh puts above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom }}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      }}
     />
   );
 }
 
-function getItemKey(item: { id: string }): string {
-  return item.id;
-}
-
-function ItemSeparator(): ReactNode {
-  return <View style={styles.separator} />;
-}
-
-interface NextPageStatusProps {
-  query: PagedQuery<Page<unknown>>;
-  onLoad: () => void;
-}
-
-function NextPageStatus({ query, onLoad }: NextPageStatusProps): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
-  return (
-    <Column gap="md" style={styles.footer}>
-      {query.isFetching ? (
-        <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
-      ) : (
-        <>
-          {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
-          <Button variant="secondary" size="medium" label={t("common.loadMore")} onPress={onLoad} />
-        </>
-      )}
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  separator: { height: SPACING.md },
-  footer: { paddingTop: SPACING.xl },
-});
+const styles = StyleSheet.create({ footer: { paddingTop: SPACING.md } });

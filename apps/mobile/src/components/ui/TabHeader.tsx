@@ -7,7 +7,7 @@ import { Text } from "./Text";
 interface TabHeaderProps {
   title: string;
   /** A line above the title. */
-  overline?: string;
+  overline?: ReactNode;
   /** Actions at the end of the row. */
   children?: ReactNode;
 }
@@ -17,11 +17,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactN
   return (
     <Row gap="sm" style={styles.header}>
       <Column fill>
-        {overline !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {overline}
-          </Text>
-        )}
+        {overline}
         <Text role="heading" variant="title">
           {title}
         </Text>

@@ -12,6 +12,8 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, "style"> {
   label: string;
   /** Keeps `label` for screen readers only, where a heading names the field already. */
   isLabelHidden?: boolean;
+  /** Draws the error border where a surrounding `Field` shows the message. */
+  isInvalid?: boolean;
   /** A unit at the end of the field. */
   suffix?: string;
   /** Shows a character count. Longer text is not cut; the form's schema refuses it. */
@@ -23,6 +25,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   error,
+  isInvalid = error !== undefined,
   suffix,
   characterLimit,
   onBlur,
@@ -33,7 +36,7 @@ export function TextField({
   const characterCount = Array.from(inputProps.value.trim()).length;
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
-      <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+      <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
         <Row gap="sm">
           <Input
             {...inputProps}

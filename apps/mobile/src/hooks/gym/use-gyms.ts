@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -10,21 +9,28 @@ import {
 import { useMemo } from "react";
 import { useApi } from "@/context/api-context";
 import type { GymSearch } from "@/domain/gym-filters";
-import { useIsOffline } from "@/hooks/ui/use-is-offline";
+import { usePreviousDataWhileOnline } from "@/hooks/network/use-previous-data-while-online";
 import { flattenPages, PAGING_OPTIONS, type Page, type PagedQuery } from "@/lib/paging";
 import { queryKeys } from "@/lib/query-keys";
-import { fetchGym, fetchGymReviews, fetchGyms } from "@/services/gym-service";
-import type { Gym, GymPage, ReviewPage } from "@/types/api.generated";
+import { fetchGym, fetchGymMarkers, fetchGymReviews, fetchGyms } from "@/services/gym-service";
+import type { Gym, GymMarker, GymPage, ReviewPage } from "@/types/api.generated";
 
 export function useGymList(search: GymSearch): PagedQuery<GymPage> {
   const api = useApi();
-  const isOffline = useIsOffline();
   return useInfiniteQuery({
     ...PAGING_OPTIONS,
     queryKey: queryKeys.public.gymList(search),
     queryFn: ({ pageParam }) => fetchGyms(api, search, pageParam),
-    // The previous results stay while new ones load. Offline they would pose as the new results.
-    placeholderData: isOffline ? undefined : keepPreviousData,
+    placeholderData: usePreviousDataWhileOnline(),
+  });
+}
+
+export function useGymMarkers({ filters, query }: GymSearch): UseQueryResult<GymMarker[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.public.gymMarkers(filters, query),
+    queryFn: () => fetchGymMarkers(api, filters, query),
+    placeholderData: usePreviousDataWhileOnline(),
   });
 }
 

@@ -1,37 +1,51 @@
-import type { ReactElement, ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { GymCard, GymCardsSkeleton } from "@/components/gym/GymCard";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { PagedList } from "@/components/ui/PagedList";
+import { AreaButton } from "@/components/explore/AreaButton";
+import { ExploreSearchBar } from "@/components/explore/ExploreSearchBar";
+import { GymResults } from "@/components/explore/GymResults";
+import { NoGymsState } from "@/components/explore/NoGymsState";
+import { QuickFilters } from "@/components/explore/QuickFilters";
+import { MapResults } from "@/components/map/MapResults";
+import { MapToggle } from "@/components/map/MapToggle";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
-import { useGymList } from "@/hooks/gym/use-gyms";
+import { EMPTY_FILTERS } from "@/domain/gym-filters";
+import { useFilters } from "@/hooks/filters/use-filters";
 import { useStoreSelector } from "@/store/use-store-selector";
-import type { GymListItem } from "@/types/api.generated";
 
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { filters, position } = useStoreSelector((state) => state.filters);
-  const gymsQuery = useGymList({ filters, position, query: "" });
+  const [isMapVisible, setIsMapVisible] = useState(false);
+  const [query, setQuery] = useState("");
+  // The search bar holds its own text, and a new key empties it.
+  const [searchBarKey, setSearchBarKey] = useState(0);
+  const { filters, updateFilters } = useFilters();
+  const position = useStoreSelector((state) => state.filters.position);
+  const search = useMemo(() => ({ filters, position, query }), [filters, position, query]);
+
+  function clearFilters(): void {
+    updateFilters(EMPTY_FILTERS);
+    setQuery("");
+    setSearchBarKey(searchBarKey + 1);
+  }
+
+  const emptyState = <NoGymsState query={query} onClearFilters={clearFilters} />;
   return (
     <Screen>
-      <TabHeader title={t("explore.title")} />
-      <PagedList
-        query={gymsQuery}
-        renderItem={renderGym}
-        skeleton={<GymCardsSkeleton />}
-        emptyState={
-          <EmptyState
-            icon="storefront-outline"
-            title={t("explore.noGymsTitle")}
-            message={t("explore.noGymsMessage")}
-          />
-        }
-      />
+      <TabHeader title={t("explore.title")} overline={<AreaButton />}>
+        <MapToggle isMapVisible={isMapVisible} onPress={() => setIsMapVisible(!isMapVisible)} />
+      </TabHeader>
+      <ExploreSearchBar key={searchBarKey} onSearch={setQuery} />
+      <QuickFilters />
+      {isMapVisible ? (
+        <MapResults
+          search={search}
+          emptyState={emptyState}
+          onShowList={() => setIsMapVisible(false)}
+        />
+      ) : (
+        <GymResults search={search} emptyState={emptyState} />
+      )}
     </Screen>
   );
-}
-
-function renderGym({ item }: { item: GymListItem }): ReactElement {
-  return <GymCard gym={item} />;
 }

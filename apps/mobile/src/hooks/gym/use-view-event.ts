@@ -7,14 +7,6 @@ import { addViewedGymId, readViewedGymIds } from "@/lib/view-log";
 import { sendGymEvent } from "@/services/gym-service";
 import { useIsOffline } from "@/hooks/ui/use-is-offline";
 
-/** Returns the function that counts a tap. A failure is not shown: the link opens anyway. */
-export function useSendTapEvent(gymId: string): (kind: "whatsapp" | "directions") => void {
-  const api = useApi();
-  return useMutation({
-    mutationFn: (kind: "whatsapp" | "directions") => sendGymEvent(api, gymId, { kind }),
-  }).mutate;
-}
-
 /** Counts a view at most once for this device, gym and Cairo date. */
 export function useViewEvent(gymId: string): void {
   const api = useApi();

@@ -1,0 +1,94 @@
+import {
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { MapHandle, MapMarker, MapViewProps } from "@/adapters/maps";
+import type { Coordinates } from "@/domain/coordinates";
+import { useBottomPadding } from "@/hooks/ui/use-bottom-padding";
+import { createClusterFinder } from "@/lib/gym-clusters";
+import { getEnclosingRegion, getNearbyRegion } from "@/lib/map-region";
+import { ColorSchemeContext } from "@/theme/color-scheme-context";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import type { GymMarker } from "@/types/api.generated";
+import { SelectedGymCard } from "./SelectedGymCard";
+
+interface GymMapProps {
+  MapView: ComponentType<MapViewProps>;
+  /** At least one gym. */
+  gyms: readonly GymMarker[];
+  /** With a position the map opens around it; otherwise it fits every gym. */
+  position: Coordinates | null;
+}
+
+export function GymMap({ MapView, gyms, position }: GymMapProps): ReactNode {
+  const { t } = useTranslation();
+  const mapRef = useRef<MapHandle>(null);
+  const bottomInset = useBottomPadding() - SPACING.md;
+
+  const targetRegion = useMemo(
+    () => (position ? getNearbyRegion(position) : getEnclosingRegion(gyms)),
+    [gyms, position],
+  );
+  useEffect(() => {
+    mapRef.current?.moveToRegion(targetRegion);
+  }, [targetRegion]);
+
+  const [region, setRegion] = useState(targetRegion);
+  const findClusters = useMemo(() => createClusterFinder(gyms), [gyms]);
+  const clusters = useMemo(() => findClusters(region), [findClusters, region]);
+
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedGym = gyms.find(({ id }) => id === selectedId);
+
+  const markers = clusters.map(({ id, lat, lng, gymCount }): MapMarker => ({
+    id,
+    lat,
+    lng,
+    accessibilityLabel: t("explore.gymCount", { count: gymCount }),
+    clusterSize: gymCount > 1 ? gymCount : undefined,
+    isSelected: id === selectedId,
+  }));
+
+  function handleMarkerPress(markerId: string): void {
+    const expandedRegion = clusters.find(({ id }) => id === markerId)?.expandedRegion;
+    if (expandedRegion) mapRef.current?.moveToRegion(expandedRegion);
+    else setSelectedId(markerId);
+  }
+
+  return (
+    <View style={styles.frame}>
+      <MapView
+        ref={mapRef}
+        initialRegion={targetRegion}
+        markers={markers}
+        colorScheme={use(ColorSchemeContext)}
+        bottomInset={bottomInset}
+        onRegionChange={setRegion}
+        onPress={() => setSelectedId(null)}
+        onMarkerPress={handleMarkerPress}
+      />
+      {selectedGym && (
+        <View style={[styles.card, { bottom: bottomInset }]}>
+          <SelectedGymCard key={selectedGym.id} gymId={selectedGym.id} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    overflow: "hidden",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  card: { position: "absolute", start: SPACING.lg, end: SPACING.lg },
+});

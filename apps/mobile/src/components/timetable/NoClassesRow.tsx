@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useFormatters } from "@/i18n/use-formatters";
+
+export function NoClassesRow({ dayOfWeek }: { dayOfWeek: number }): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatters();
+  return (
+    <ListRow
+      leading={<IconTile icon="calendar-clear-outline" tone="neutral" />}
+      title={t("gym.timetable.noClassesOnDay", { day: formatWeekday(dayOfWeek) })}
+      subtitle={t("gym.timetable.chooseMarkedDay")}
+    />
+  );
+}
