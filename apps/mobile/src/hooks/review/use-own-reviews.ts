@@ -1,0 +1,72 @@
+import {
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useApi } from "@/context/api-context";
+import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
+import { type PagedQuery, PAGING_OPTIONS } from "@/lib/paging";
+import { queryKeys } from "@/lib/query-keys";
+import {
+  createReview,
+  deleteReview,
+  fetchOwnReviews,
+  updateReview,
+} from "@/services/review-service";
+import type { OwnReview, OwnReviewPage, ReviewInput, ReviewUpdate } from "@/types/api.generated";
+
+/**
+ * Ratings appear in most public queries. It runs after a failure too: a request that timed out
+ * may have succeeded, and a refusal can mean that the cached coaches or visits are outdated.
+ */
+function invalidateReviewQueries(queryClient: QueryClient): void {
+  for (const queryKey of [
+    queryKeys.public.all,
+    queryKeys.account.savedGymList,
+    queryKeys.account.reviews,
+    queryKeys.account.visits,
+  ]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+export function useOwnReviews(): PagedQuery<OwnReviewPage> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: queryKeys.account.reviews,
+    queryFn: ({ pageParam }) => fetchOwnReviews(api, pageParam),
+    enabled: useIsSignedIn(),
+  });
+}
+
+export function useCreateReview(gymId: string): UseMutationResult<OwnReview, Error, ReviewInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => createReview(api, gymId, input),
+    onSettled: () => invalidateReviewQueries(queryClient),
+  });
+}
+
+export function useUpdateReview(
+  reviewId: string,
+): UseMutationResult<OwnReview, Error, ReviewUpdate> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (update) => updateReview(api, reviewId, update),
+    onSettled: () => invalidateReviewQueries(queryClient),
+  });
+}
+
+export function useDeleteReview(): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (reviewId) => deleteReview(api, reviewId),
+    onSettled: () => invalidateReviewQueries(queryClient),
+  });
+}
