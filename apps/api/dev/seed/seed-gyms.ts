@@ -1,7 +1,9 @@
 import { subDays } from "date-fns/subDays";
 import type { Transaction } from "../../src/db/database.js";
 import { gymPhotos, gyms } from "../../src/db/schema/gyms.js";
+import { getCairoDate } from "../../src/domain/cairo-time.js";
 import { GOVERNORATES } from "../../src/domain/governorates.js";
+import { getRamadanDates } from "../../src/domain/ramadan-dates.js";
 import { normalizeSearchText } from "../../src/domain/search-text.js";
 import { generateVisitCodeSecret } from "../../src/domain/visit-code.js";
 import { getFictionalWhatsappNumber, getSeedId } from "./generated-values.js";
@@ -9,7 +11,6 @@ import { CLASS_RECORDS, GYM_RECORDS, type GymRecord } from "./seed-data.js";
 import { SEED_PHOTOS } from "./seed-photos.js";
 import { getOwnerName } from "./seed-users.js";
 
-const RAMADAN_DATES = { ramadanStartDate: "2027-02-08", ramadanEndDate: "2027-03-08" };
 const STALE_TIMETABLE_GYM_KEY = "ahram";
 
 function getGovernorateId(districtId: string): string {
@@ -24,6 +25,7 @@ function buildGymRow(record: GymRecord, index: number, now: Date): typeof gyms.$
   const { key, name, description, sports, district, address, lat, lng } = record;
   const isPublished = lat !== undefined;
   const hasRamadanTimetable = CLASS_RECORDS.ramadan.some(({ gym }) => gym === key);
+  const ramadanDates = hasRamadanTimetable ? getRamadanDates(getCairoDate(now)) : undefined;
   return {
     id: getSeedId("gym", key),
     ownerId: getSeedId("user", getOwnerName(key)),
@@ -38,7 +40,8 @@ function buildGymRow(record: GymRecord, index: number, now: Date): typeof gyms.$
     lng,
     whatsapp: isPublished ? getFictionalWhatsappNumber(index + 1) : null,
     status: isPublished ? "published" : "draft",
-    ...(hasRamadanTimetable && RAMADAN_DATES),
+    ramadanStartDate: ramadanDates?.startDate,
+    ramadanEndDate: ramadanDates?.endDate,
     timetableConfirmedAt: subDays(now, key === STALE_TIMETABLE_GYM_KEY ? 75 : index + 2),
     // Version 1 is the outdated code that the preview's scanner offers.
     visitCodeVersion: 2,
