@@ -61,5 +61,10 @@ export default defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, which may be `{}`.
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   Object.entries(ALLOWED_IMPORTS).map(createLayerConfig),
 ]);
