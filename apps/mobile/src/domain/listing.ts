@@ -1,5 +1,4 @@
 import type { GymStatus, Listing } from "@/types/api.generated";
-import type { Coordinates } from "./coordinates";
 
 export const MAX_PHOTO_COUNT = 10;
 
@@ -13,8 +12,8 @@ export function getListingState(listing: Listing): ListingState {
   return listing.suspensionReason === null ? listing.status : "suspended";
 }
 
-export function getPin({ lat, lng }: Listing): Coordinates | null {
-  return lat === null || lng === null ? null : { lat, lng };
+export function hasSameAddress(first: Listing, second: Listing): boolean {
+  return first.district === second.district && first.address === second.address;
 }
 
 export function countWeeklyClasses({ classSessions }: Listing): number {
@@ -29,6 +28,10 @@ export function getRemainingSteps(listing: Listing): SetupStep[] {
     timetable: countWeeklyClasses(listing) > 0,
   };
   return SETUP_STEPS.filter((step) => !isDone[step]);
+}
+
+export function countDoneSteps(listing: Listing): number {
+  return SETUP_STEPS.length - getRemainingSteps(listing).length;
 }
 
 /** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
