@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useToasts } from "@/context/toast-context";
+import type { ClassDraft } from "@/domain/class-form";
+import { useClassForm } from "@/hooks/timetable-editor/use-class-form";
+import { useCreateClassSessions } from "@/hooks/timetable-editor/use-timetable";
+import type { Listing, TimetableKind } from "@/types/api.generated";
+import { ClassDaysField } from "./ClassDaysField";
+import { ClassFields } from "./ClassFields";
+import { SheetForm } from "./SheetForm";
+
+interface AddClassFormProps {
+  listing: Listing;
+  timetableKind: TimetableKind;
+  title: string;
+  initialDraft: ClassDraft;
+  onSaved: (draft: ClassDraft) => void;
+}
+
+export function AddClassForm({
+  listing,
+  timetableKind,
+  title,
+  initialDraft,
+  onSaved,
+}: AddClassFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { showSuccess } = useToasts();
+  const creation = useCreateClassSessions(listing.id);
+  const form = useClassForm(initialDraft);
+  const dayCount = useWatch({ control: form.control, name: "daysOfWeek" }).length;
+
+  async function saveClass(draft: ClassDraft): Promise<void> {
+    await creation.mutateAsync({ ...draft, timetableKind });
+    showSuccess(t("timetableEditor.classForm.added", { count: draft.daysOfWeek.length }));
+    onSaved(draft);
+  }
+
+  return (
+    <SheetForm
+      form={form}
+      title={title}
+      submitLabel={t("timetableEditor.classForm.add", { count: Math.max(dayCount, 1) })}
+      onSave={saveClass}
+    >
+      <ClassFields listing={listing}>
+        <ClassDaysField />
+      </ClassFields>
+    </SheetForm>
+  );
+}

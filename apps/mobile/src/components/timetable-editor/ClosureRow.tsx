@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import { useConfirmation } from "@/context/confirmation-context";
+import { useToasts } from "@/context/toast-context";
+import { useDateRangeDescription } from "@/hooks/timetable-editor/use-date-range-description";
+import { useDeleteClosure } from "@/hooks/timetable-editor/use-timetable";
+import { useFormatters } from "@/i18n/use-formatters";
+import type { GymClosure } from "@/types/api.generated";
+
+interface ClosureRowProps {
+  closure: GymClosure;
+  today: string;
+}
+
+export function ClosureRow({ closure, today }: ClosureRowProps): ReactNode {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const { showError, showSuccess } = useToasts();
+  const describeDateRange = useDateRangeDescription();
+  const deletion = useDeleteClosure(closure.id);
+  const dates = useFormatters().formatDateRange(closure.startDate, closure.endDate);
+  const hasStarted = closure.startDate <= today;
+
+  async function removeClosure(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("timetableEditor.closures.removeTitle"),
+      message: t("timetableEditor.closures.removeMessage", { dates }),
+      confirmLabel: t("timetableEditor.remove"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletion
+      .mutateAsync()
+      .then(() => showSuccess(t("timetableEditor.closures.removed")), showError);
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="lock-closed-outline" tone={hasStarted ? "warning" : "neutral"} />}
+      title={dates}
+      subtitle={describeDateRange(closure)}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          color="secondaryText"
+          label={t("timetableEditor.closures.remove", { dates })}
+          isDisabled={deletion.isPending}
+          onPress={removeClosure}
+        />
+      }
+    >
+      {closure.note !== null && <Text variant="caption">{closure.note}</Text>}
+      {hasStarted && (
+        <Text variant="caption" weight="semibold" color="warning">
+          {t("timetableEditor.closures.closedNow")}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

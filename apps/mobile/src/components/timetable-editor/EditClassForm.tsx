@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Field } from "@/components/ui/Field";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Text } from "@/components/ui/Text";
+import { useToasts } from "@/context/toast-context";
+import { findRepeats, getClassDraft, type ClassDraft } from "@/domain/class-form";
+import { useClassForm } from "@/hooks/timetable-editor/use-class-form";
+import { useUpdateClassSession } from "@/hooks/timetable-editor/use-timetable";
+import { useFormatters } from "@/i18n/use-formatters";
+import type { ClassSession, Listing } from "@/types/api.generated";
+import { ClassDaysField } from "./ClassDaysField";
+import { ClassFields } from "./ClassFields";
+import { SheetForm } from "./SheetForm";
+
+interface EditClassFormProps {
+  listing: Listing;
+  classSession: ClassSession;
+  onSaved: (draft: ClassDraft) => void;
+}
+
+/** Edits one class, or the same class on all its days. */
+export function EditClassForm({ listing, classSession, onSaved }: EditClassFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatList, formatWeekday } = useFormatters();
+  const { showSuccess } = useToasts();
+  const update = useUpdateClassSession(classSession.id);
+  const form = useClassForm(getClassDraft(classSession));
+  const [scope, setScope] = useState<"oneDay" | "allDays">("oneDay");
+  // Fixed at opening, because the saved classes stop matching `classSession` before the sheet closes.
+  const [repeats] = useState(() => findRepeats(listing.classSessions, classSession));
+  const allDays = [classSession, ...repeats].map(({ dayOfWeek }) => dayOfWeek).sort();
+
+  async function saveClass({ daysOfWeek, ...fields }: ClassDraft): Promise<void> {
+    if (scope === "allDays") {
+      await update.mutateAsync({ ...fields, otherClassSessionIds: repeats.map(({ id }) => id) });
+      onSaved({ ...fields, daysOfWeek: allDays });
+    } else {
+      await update.mutateAsync({ ...fields, dayOfWeek: daysOfWeek[0] });
+      onSaved({ ...fields, daysOfWeek });
+    }
+    showSuccess(t("timetableEditor.classForm.saved"));
+  }
+
+  return (
+    <SheetForm
+      form={form}
+      title={t("timetableEditor.editClass")}
+      submitLabel={t("common.save")}
+      onSave={saveClass}
+    >
+      {repeats.length > 0 && (
+        <SegmentedControl
+          label={t("timetableEditor.classForm.scope")}
+          options={[
+            {
+              value: "oneDay",
+              label: t("timetableEditor.classForm.oneDay", {
+                day: formatWeekday(classSession.dayOfWeek),
+              }),
+            },
+            {
+              value: "allDays",
+              label: t("timetableEditor.classForm.allDays", { dayCount: allDays.length }),
+            },
+          ]}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <ClassFields listing={listing}>
+        {scope === "oneDay" ? (
+          <ClassDaysField isSingleDay />
+        ) : (
+          <Field label={t("common.days")}>
+            <Text color="secondaryText">{formatList(allDays.map(formatWeekday))}</Text>
+          </Field>
+        )}
+      </ClassFields>
+    </SheetForm>
+  );
+}
