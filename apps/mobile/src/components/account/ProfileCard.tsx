@@ -7,6 +7,8 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Column, Row } from "@/components/ui/Stack";
 import { Tag, TagGroup } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
+import { useCoachProfile } from "@/hooks/coach-profile/use-coach-profile";
+import { useListings } from "@/hooks/listing/use-listings";
 import type { User } from "@/types/api.generated";
 
 interface ProfileCardProps {
@@ -34,14 +36,24 @@ export function ProfileCard({ user, onEditName }: ProfileCardProps): ReactNode {
               {user.email}
             </Text>
           </Column>
-          {user.isModerator && (
-            <TagGroup>
-              <Tag label={t("account.roles.moderator")} />
-            </TagGroup>
-          )}
+          <RoleTags isModerator={user.isModerator} />
         </Column>
         <IconButton icon="pencil" label={t("account.editName")} onPress={onEditName} />
       </Row>
     </Card>
+  );
+}
+
+function RoleTags({ isModerator }: { isModerator: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isOwner = Boolean(useListings().data?.length);
+  const isCoach = Boolean(useCoachProfile().data);
+  if (!isOwner && !isCoach && !isModerator) return null;
+  return (
+    <TagGroup>
+      {isOwner && <Tag label={t("account.roles.owner")} />}
+      {isCoach && <Tag label={t("account.roles.coach")} />}
+      {isModerator && <Tag label={t("account.roles.moderator")} />}
+    </TagGroup>
   );
 }

@@ -36,12 +36,15 @@ export function useSignOut(): () => void {
 export function useDeleteAccount(): UseMutationResult<void, Error, AccountDeletion> {
   const { t } = useTranslation();
   const api = useApi();
+  const queryClient = useQueryClient();
   const { showSuccess } = useToasts();
   const signOutLocally = useLocalSignOut();
   return useMutation({
     mutationFn: (deletion) => deleteAccount(api, deletion),
     onSuccess: () => {
       signOutLocally();
+      // The user's gyms, reviews and coach profile are deleted too.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.public.all });
       showSuccess(t("account.deletion.done"));
     },
   });
