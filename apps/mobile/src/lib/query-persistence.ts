@@ -58,13 +58,12 @@ function serializeCache(client: PersistedClient, exploreListKey: QueryKey): stri
   );
 
   const storedClient: PersistedClient = { ...client, clientState: { mutations: [], queries: [] } };
-  let byteCount = countUtf8Bytes(JSON.stringify(storedClient));
+  let freeByteCount = MAX_CACHE_BYTES - countUtf8Bytes(JSON.stringify(storedClient));
   for (const query of sortedQueries) {
-    const trimmedQuery = trimQuery(query);
-    const queryByteCount = countUtf8Bytes(`${JSON.stringify(trimmedQuery)},`);
-    if (byteCount + queryByteCount > MAX_CACHE_BYTES) break;
-    byteCount += queryByteCount;
-    storedClient.clientState.queries.push(trimmedQuery);
+    const fittedQuery = fitQuery(query, freeByteCount);
+    if (!fittedQuery) break;
+    freeByteCount -= fittedQuery.byteCount;
+    storedClient.clientState.queries.push(fittedQuery.query);
   }
   return JSON.stringify(storedClient);
 }
@@ -78,13 +77,26 @@ function getPriority({ queryKey, queryHash }: StoredQuery, exploreListHash: stri
   return 3;
 }
 
+/** Returns `query` with as many of its first pages as fit, or null when it cannot fit. */
+function fitQuery(
+  query: StoredQuery,
+  freeByteCount: number,
+): { query: StoredQuery; byteCount: number } | null {
+  for (let pageCount = MAX_PAGE_COUNT; pageCount > 0; pageCount -= 1) {
+    const trimmedQuery = trimQuery(query, pageCount);
+    const byteCount = countUtf8Bytes(`${JSON.stringify(trimmedQuery)},`);
+    if (byteCount <= freeByteCount) return { query: trimmedQuery, byteCount };
+  }
+  return null;
+}
+
 /** Keeps the first pages of a list, and drops the last error, which JSON cannot represent. */
-function trimQuery(query: StoredQuery): StoredQuery {
+function trimQuery(query: StoredQuery, pageCount: number): StoredQuery {
   const { data } = query.state;
   const trimmedData = isInfiniteData(data)
     ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+        pages: data.pages.slice(0, pageCount),
+        pageParams: data.pageParams.slice(0, pageCount),
       }
     : data;
   return {

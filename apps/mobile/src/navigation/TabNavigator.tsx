@@ -7,11 +7,13 @@ import { SavedScreen } from "@/screens/saved/SavedScreen";
 import { FloatingTabBar } from "./FloatingTabBar";
 import type { TabRoutes } from "./routes";
 import { useDeepLinks } from "./use-deep-links";
+import { usePendingScan } from "./use-pending-scan";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
   useDeepLinks();
+  usePendingScan();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
