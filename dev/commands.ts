@@ -19,7 +19,10 @@ export function createPreviewCommand(apiBaseUrl: string): ConcurrentlyCommandInp
 
 /** Runs `commands` in parallel until Ctrl-C, or until one of them exits. */
 export function runCommands(commands: ConcurrentlyCommandInput[]): void {
-  const { result } = concurrently(commands, { killOthersOn: ["success", "failure"] });
+  const { result } = concurrently(commands, {
+    killOthersOn: ["success", "failure"],
+    successCondition: "first",
+  });
   result.catch(() => {
     process.exitCode = 1;
   });
