@@ -1,5 +1,6 @@
 .desktop {
   display: flex;
+  flex: 1;
   height: 100vh;
   align-items: center;
   justify-content: center;

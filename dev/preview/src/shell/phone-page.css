@@ -1,9 +1,8 @@
-/* The blend mode makes both bars light on a dark screen and dark on a light one. */
+/* Both bars invert what is behind them, so they are light on a dark screen and dark on a light one. */
 .status-bar,
 .home-bar {
   position: fixed;
   z-index: 10000;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 .status-bar {
@@ -15,6 +14,7 @@
   padding: 6px 30px 0 34px;
   color: #fff;
   font: 15px var(--font);
+  mix-blend-mode: difference;
 }
 .status-bar::before {
   content: attr(data-time);
@@ -26,7 +26,7 @@
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
+  backdrop-filter: blur(100px) grayscale(1) invert(1) contrast(20);
 }
 .panel-handle {
   position: fixed;

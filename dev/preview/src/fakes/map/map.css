@@ -1,10 +1,10 @@
 .map {
-  --land: #191a18;
-  --farmland: #1a2a1b;
-  --water: #0a1b29;
+  --land: #1c1d1b;
+  --farmland: #1f3220;
+  --water: #102a3e;
   --river: #1b4260;
-  --street: #2a2c29;
-  --road: #43453e;
+  --street: #2e302d;
+  --road: #4b4d45;
   --label: #a9b5ab;
   --control: #000;
   --marker: #9ef700;

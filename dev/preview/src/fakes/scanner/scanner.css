@@ -8,10 +8,10 @@
   width: 100%;
   height: 100%;
   scale: 1.06;
-  filter: blur(5px);
+  filter: blur(5px) brightness(0.8);
 }
 .scanner[data-torch="true"] .scanner-wall {
-  filter: blur(5px) brightness(1.6);
+  filter: blur(5px) brightness(1.4);
 }
 .scanner-poster {
   position: absolute;
