@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { ClosuresContent } from "@/components/timetable-editor/ClosuresContent";
-import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -19,7 +19,7 @@ export function GymClosuresScreen({ route }: ScreenProps<"GymClosures">): ReactN
         title={t("timetableEditor.closures.title")}
         subtitle={listingQuery.data?.name}
       />
-      <QueryView
+      <OwnerQueryView
         query={listingQuery}
         skeleton={
           <ScrollContent>
@@ -28,7 +28,7 @@ export function GymClosuresScreen({ route }: ScreenProps<"GymClosures">): ReactN
         }
       >
         {(listing) => <ClosuresContent listing={listing} onRefresh={listingQuery.refetch} />}
-      </QueryView>
+      </OwnerQueryView>
     </Screen>
   );
 }

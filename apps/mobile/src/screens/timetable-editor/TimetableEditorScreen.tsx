@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { TimetableEditorContent } from "@/components/timetable-editor/TimetableEditorContent";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -23,7 +23,7 @@ export function TimetableEditorScreen({
   return (
     <Screen>
       <ScreenHeader title={t("gym.timetable.title")} subtitle={listingQuery.data?.name} />
-      <QueryView
+      <OwnerQueryView
         query={listingQuery}
         skeleton={
           <ScrollContent gap="lg">
@@ -53,7 +53,7 @@ export function TimetableEditorScreen({
             />
           )
         }
-      </QueryView>
+      </OwnerQueryView>
     </Screen>
   );
 }
