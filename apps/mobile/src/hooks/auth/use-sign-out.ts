@@ -5,6 +5,7 @@ import { useApi } from "@/context/api-context";
 import { useDependencies } from "@/context/dependencies-context";
 import { useToasts } from "@/context/toast-context";
 import { removeAccountData } from "@/lib/account-data";
+import { queryKeys } from "@/lib/query-keys";
 import { deleteAccount } from "@/services/account-service";
 import { revokeToken } from "@/services/auth-service";
 import { endAuthSession } from "@/store/auth-session-slice";
