@@ -5,17 +5,18 @@ import { setUpTestApp } from "../support/set-up-test-app.js";
 
 const testApp = await setUpTestApp();
 const { client, mailer, createUser, createGym, createCoach } = testApp;
-const { createOwnedGym, createSignedInCoach, sendInvitation } = createCoachScenarios(testApp);
+const { createGymWithToken, createCoachWithToken, sendInvitation } = createCoachScenarios(testApp);
 
 describe("the email for a coach's invitation", () => {
   it("tells the owner the names of the gym and the coach", async () => {
-    const gym = await createOwnedGym({ name: "Nile Boxing" });
+    const owner = await createUser();
+    const gym = await createGym({ ownerId: owner.id, name: "Nile Boxing" });
 
-    await sendInvitation(await createSignedInCoach({ name: "Nour Hassan" }), gym.id);
+    await sendInvitation(await createCoachWithToken({ name: "Nour Hassan" }), gym.id);
 
     expect(mailer.sentMessages).toMatchObject([
       {
-        to: gym.ownerEmail,
+        to: owner.email,
         subject: "A coach wants to join Nile Boxing",
         text: expect.stringContaining("Nour Hassan"),
       },
@@ -25,7 +26,7 @@ describe("the email for a coach's invitation", () => {
   it("is in Arabic for an owner whose language is Arabic", async () => {
     const gym = await createGym({ ownerId: (await createUser({ locale: "ar" })).id });
 
-    await sendInvitation(await createSignedInCoach(), gym.id);
+    await sendInvitation(await createCoachWithToken(), gym.id);
 
     expect(mailer.sentMessages[0]?.text).toContain("طلب انضمام جديد");
   });
@@ -33,7 +34,7 @@ describe("the email for a coach's invitation", () => {
   it("shows HTML in the coach's name as text", async () => {
     const gym = await createGym();
 
-    await sendInvitation(await createSignedInCoach({ name: "<b>Nour</b>" }), gym.id);
+    await sendInvitation(await createCoachWithToken({ name: "<b>Nour</b>" }), gym.id);
 
     expect(mailer.sentMessages[0]?.html).toContain("&lt;b&gt;Nour&lt;/b&gt;");
   });
@@ -42,14 +43,14 @@ describe("the email for a coach's invitation", () => {
     const gym = await createGym();
     mailer.failure = new Error("SMTP connection refused");
 
-    const response = await sendInvitation(await createSignedInCoach(), gym.id);
+    const response = await sendInvitation(await createCoachWithToken(), gym.id);
 
     expect(response.body.gyms).toMatchObject([{ status: "invited" }]);
   });
 
   it("is sent once when a coach withdraws and invites again", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
     await sendInvitation(coach, gym.id);
     await client.delete(`/me/coach-profile/invitations/${gym.id}`, { token: coach.token });
 
@@ -62,13 +63,13 @@ describe("the email for a coach's invitation", () => {
   it("is sent 5 times for the invitations of 8 coaches on one day", async () => {
     const gym = await createGym();
 
-    await runConcurrently(8, async () => sendInvitation(await createSignedInCoach(), gym.id));
+    await runConcurrently(8, async () => sendInvitation(await createCoachWithToken(), gym.id));
 
     expect(mailer.sentMessages).toHaveLength(5);
   });
 
   it("is not sent to an owner who joins their own gym", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     await createCoach({ userId: gym.ownerId });
 
     await sendInvitation(gym, gym.id);
@@ -79,7 +80,7 @@ describe("the email for a coach's invitation", () => {
   it("is not sent for a coach who is already active and claims nobody", async () => {
     const gym = await createGym();
 
-    await sendInvitation(await createSignedInCoach({ gymId: gym.id }), gym.id);
+    await sendInvitation(await createCoachWithToken({ gymId: gym.id }), gym.id);
 
     expect(mailer.sentMessages).toEqual([]);
   });

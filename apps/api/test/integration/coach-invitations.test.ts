@@ -15,8 +15,8 @@ const {
   createCoachRating,
 } = testApp;
 const {
-  createOwnedGym,
-  createSignedInCoach,
+  createGymWithToken,
+  createCoachWithToken,
   sendInvitation,
   listGymCoaches,
   getCoachProfile,
@@ -37,7 +37,7 @@ describe("GET /gyms/:id/claimable-coaches", () => {
     const { id } = await createCoach({ gymId: gym.id, name: "Captain Nour" });
     await createClassSession({ gymId: gym.id, coachId: id });
     await createClassSession({ gymId: gym.id });
-    const { token } = await createSignedInCoach({ gymId: gym.id });
+    const { token } = await createCoachWithToken({ gymId: gym.id });
 
     const response = await client.get(`/gyms/${gym.id}/claimable-coaches`, { token });
 
@@ -58,8 +58,8 @@ describe("GET /gyms/:id/claimable-coaches", () => {
 
 describe("PUT /me/coach-profile/invitations/:gymId", () => {
   it("shows the invitation to the owner and not to the public", async () => {
-    const gym = await createOwnedGym();
-    const coach = await createSignedInCoach();
+    const gym = await createGymWithToken();
+    const coach = await createCoachWithToken();
 
     await sendInvitation(coach, gym.id);
 
@@ -69,7 +69,7 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
 
   it("answers each of 10 concurrent requests with the same single invitation", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
 
     const responses = await runConcurrently(10, () => sendInvitation(coach, gym.id));
 
@@ -80,7 +80,7 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
 
   it("keeps an active coach active", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
 
     const response = await sendInvitation(coach, gym.id);
 
@@ -88,7 +88,7 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
   });
 
   it("links an owner to their own draft gym at once", async () => {
-    const gym = await createOwnedGym({ status: "draft" });
+    const gym = await createGymWithToken({ status: "draft" });
     await createCoach({ userId: gym.ownerId });
 
     const response = await sendInvitation(gym, gym.id);
@@ -107,16 +107,16 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
   it.each(NON_PUBLIC_GYMS)("answers 404 for another owner's %s gym", async (_state, values) => {
     const gym = await createGym(values);
 
-    const response = await sendInvitation(await createSignedInCoach(), gym.id);
+    const response = await sendInvitation(await createCoachWithToken(), gym.id);
 
     expect(response.status).toBe(404);
   });
 
   it("rejects a claim of a coach with an account", async () => {
     const gym = await createGym();
-    const otherCoach = await createSignedInCoach({ gymId: gym.id });
+    const otherCoach = await createCoachWithToken({ gymId: gym.id });
 
-    const response = await sendInvitation(await createSignedInCoach(), gym.id, otherCoach.id);
+    const response = await sendInvitation(await createCoachWithToken(), gym.id, otherCoach.id);
 
     expect(response.body.code).toBe("coach_not_claimable");
   });
@@ -125,13 +125,13 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
     const gym = await createGym();
     const otherCoach = await createCoach({ gymId: (await createGym()).id });
 
-    const response = await sendInvitation(await createSignedInCoach(), gym.id, otherCoach.id);
+    const response = await sendInvitation(await createCoachWithToken(), gym.id, otherCoach.id);
 
     expect(response.body.code).toBe("coach_not_claimable");
   });
 
   it("stores 10 of a coach's 11 concurrent invitations", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
 
     const responses = await runConcurrently(11, async () =>
       sendInvitation(coach, (await createGym()).id),
@@ -142,10 +142,10 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
   });
 
   it("stores 50 of a gym's 51 concurrent invitations", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
 
     const responses = await runConcurrently(51, async () =>
-      sendInvitation(await createSignedInCoach(), gym.id),
+      sendInvitation(await createCoachWithToken(), gym.id),
     );
 
     expect(responses.map(({ body }) => body.code)).toContain("gym_invitation_limit_reached");
@@ -155,8 +155,8 @@ describe("PUT /me/coach-profile/invitations/:gymId", () => {
 
 describe("DELETE /me/coach-profile/invitations/:gymId", () => {
   it("removes the invitation from the owner's list", async () => {
-    const gym = await createOwnedGym();
-    const coach = await createSignedInCoach();
+    const gym = await createGymWithToken();
+    const coach = await createCoachWithToken();
     await sendInvitation(coach, gym.id);
 
     await withdrawInvitation(coach, gym.id);
@@ -165,8 +165,8 @@ describe("DELETE /me/coach-profile/invitations/:gymId", () => {
   });
 
   it("keeps a link that the owner has already accepted", async () => {
-    const gym = await createOwnedGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const gym = await createGymWithToken();
+    const coach = await createCoachWithToken({ gymId: gym.id });
 
     const response = await withdrawInvitation(coach, gym.id);
 
@@ -176,7 +176,7 @@ describe("DELETE /me/coach-profile/invitations/:gymId", () => {
 
   it("removes only the claim of an active coach", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
     await sendInvitation(coach, gym.id, (await createCoach({ gymId: gym.id })).id);
 
     const response = await withdrawInvitation(coach, gym.id);
@@ -188,7 +188,7 @@ describe("DELETE /me/coach-profile/invitations/:gymId", () => {
 describe("DELETE /me/coach-profile/gyms/:gymId", () => {
   it("leaves the gym's classes without a coach", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
     await createClassSession({ gymId: gym.id, coachId: coach.id });
 
     await leaveGym(coach, gym.id);
@@ -201,7 +201,7 @@ describe("DELETE /me/coach-profile/gyms/:gymId", () => {
 
   it("keeps the coach's classes at another gym", async () => {
     const [gym, otherGym] = [await createGym(), await createGym()];
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
     await testApp.linkCoach({ gymId: otherGym.id, coachId: coach.id });
     await createClassSession({ gymId: otherGym.id, coachId: coach.id });
 
@@ -212,7 +212,7 @@ describe("DELETE /me/coach-profile/gyms/:gymId", () => {
 
   it("keeps the coach's ratings", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
     const review = await createReview({ gymId: gym.id });
     await createCoachRating({ reviewId: review.id, coachId: coach.id });
 
@@ -224,7 +224,7 @@ describe("DELETE /me/coach-profile/gyms/:gymId", () => {
 
   it.each(NON_PUBLIC_GYMS)("leaves a %s gym", async (_state, values) => {
     const gym = await createGym(values);
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
 
     const response = await leaveGym(coach, gym.id);
 

@@ -14,8 +14,8 @@ const {
   linkCoach,
 } = testApp;
 const {
-  createOwnedGym,
-  createSignedInCoach,
+  createGymWithToken,
+  createCoachWithToken,
   sendInvitation,
   acceptInvitation,
   listGymCoaches,
@@ -25,8 +25,8 @@ const {
 
 /** A coach with an account whose link to a gym claims a coach added by name. */
 async function createClaim(status: "invited" | "active" = "invited") {
-  const gym = await createOwnedGym();
-  const coach = await createSignedInCoach();
+  const gym = await createGymWithToken();
+  const coach = await createCoachWithToken();
   const { id: claimedCoachId } = await createCoach({ gymId: gym.id });
   await linkCoach({ gymId: gym.id, coachId: coach.id, status, claimedCoachId });
   const acceptClaim = () => acceptInvitation(gym, coach.id, claimedCoachId);
@@ -103,7 +103,7 @@ describe("merging a coach added by name", () => {
   });
 
   it("happens at once when an owner claims a coach of their own gym", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createCoach({ userId: gym.ownerId });
     const claimedCoach = await createCoach({ gymId: gym.id });
     await createClassSession({ gymId: gym.id, coachId: claimedCoach.id });
@@ -178,7 +178,7 @@ describe("merging two coaches who both have classes", () => {
 describe("a merge under concurrent requests", () => {
   it("gives the claimed coach to 1 of 2 claimants", async () => {
     const { gym, claimedCoachId, acceptClaim } = await createClaim();
-    const otherCoach = await createSignedInCoach();
+    const otherCoach = await createCoachWithToken();
     await sendInvitation(otherCoach, gym.id, claimedCoachId);
 
     const responses = await Promise.all([
@@ -205,10 +205,10 @@ describe("a merge under concurrent requests", () => {
   });
 
   it("counts every rating when 8 gyms merge into one profile at once", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
 
     await runConcurrently(8, async () => {
-      const gym = await createOwnedGym();
+      const gym = await createGymWithToken();
       const claimedCoach = await createCoach({ gymId: gym.id });
       await rateCoach(gym.id, claimedCoach.id, 4);
       await sendInvitation(coach, gym.id, claimedCoach.id);

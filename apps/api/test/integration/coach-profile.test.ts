@@ -17,7 +17,7 @@ const {
   createClassSession,
   linkCoach,
 } = testApp;
-const { createSignedInCoach, getCoachProfile } = createCoachScenarios(testApp);
+const { createCoachWithToken, getCoachProfile } = createCoachScenarios(testApp);
 
 const JPEG_BYTES = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
   .jpeg()
@@ -44,7 +44,7 @@ describe("GET /me/coach-profile", () => {
 
   it("lists each gym with its status, class count and claimed coach", async () => {
     const activeGym = await createGym();
-    const coach = await createSignedInCoach({ gymId: activeGym.id });
+    const coach = await createCoachWithToken({ gymId: activeGym.id });
     await createClassSession({ gymId: activeGym.id, coachId: coach.id });
     clock.advanceTime({ hours: 1 });
     const { id: gymId } = await createGym();
@@ -67,7 +67,7 @@ describe("GET /me/coach-profile", () => {
 
   it.each(NON_PUBLIC_GYMS)("marks a %s gym as not public", async (_state, values) => {
     const gym = await createGym(values);
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
 
     const profile = await getCoachProfile(coach);
 
@@ -86,7 +86,7 @@ describe("PUT /me/coach-profile", () => {
 
   it("keeps the id, the photo and the gyms when the profile is saved again", async () => {
     const gym = await createGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const coach = await createCoachWithToken({ gymId: gym.id });
     const { photo } = (await uploadPhoto(coach)).body;
 
     const response = await saveProfile(coach, { bio: "National champion." });
@@ -141,7 +141,7 @@ describe("PUT /me/coach-profile", () => {
 
 describe("PUT /me/coach-profile/photo", () => {
   it("shows the photo on the public page", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
 
     const { body: profile } = await uploadPhoto(coach);
 
@@ -150,7 +150,7 @@ describe("PUT /me/coach-profile/photo", () => {
   });
 
   it("keeps only the files of the last photo after 5 concurrent uploads", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
 
     await runConcurrently(5, () => uploadPhoto(coach));
 
@@ -159,7 +159,7 @@ describe("PUT /me/coach-profile/photo", () => {
   });
 
   it("keeps the current photo when the upload is not an image", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
     const { photo } = (await uploadPhoto(coach)).body;
 
     const response = await uploadPhoto(coach, Buffer.from("not an image"));
@@ -177,7 +177,7 @@ describe("PUT /me/coach-profile/photo", () => {
   });
 
   it("rejects a photo of 10 MB and 1 byte", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
 
     const response = await uploadPhoto(coach, Buffer.alloc(10 * 1024 * 1024 + 1));
 
@@ -187,7 +187,7 @@ describe("PUT /me/coach-profile/photo", () => {
 
 describe("DELETE /me/coach-profile/photo", () => {
   it("removes the photo and its files", async () => {
-    const coach = await createSignedInCoach();
+    const coach = await createCoachWithToken();
     await uploadPhoto(coach);
 
     const response = await client.delete("/me/coach-profile/photo", { token: coach.token });

@@ -7,8 +7,8 @@ const testApp = await setUpTestApp();
 const { client, createGym, createCoach, createClassSession, createReview, createCoachRating } =
   testApp;
 const {
-  createOwnedGym,
-  createSignedInCoach,
+  createGymWithToken,
+  createCoachWithToken,
   sendInvitation,
   acceptInvitation,
   listGymCoaches,
@@ -16,33 +16,33 @@ const {
   getPublicGym,
 } = createCoachScenarios(testApp);
 
-type OwnedGym = Awaited<ReturnType<typeof createOwnedGym>>;
+type GymWithToken = Awaited<ReturnType<typeof createGymWithToken>>;
 
-function addCoach({ id, token }: OwnedGym, name: string) {
+function addCoach({ id, token }: GymWithToken, name: string) {
   return client.post(`/gyms/${id}/coaches`, { token, body: { name } });
 }
 
-function renameCoach({ id, token }: OwnedGym, coachId: string, name: string) {
+function renameCoach({ id, token }: GymWithToken, coachId: string, name: string) {
   return client.patch(`/gyms/${id}/coaches/${coachId}`, { token, body: { name } });
 }
 
-function removeCoach({ id, token }: OwnedGym, coachId: string) {
+function removeCoach({ id, token }: GymWithToken, coachId: string) {
   return client.delete(`/gyms/${id}/coaches/${coachId}`, { token });
 }
 
-function declineInvitation({ id, token }: OwnedGym, coachId: string) {
+function declineInvitation({ id, token }: GymWithToken, coachId: string) {
   return client.post(`/gyms/${id}/coaches/${coachId}/decline`, { token });
 }
 
 async function createInvitedCoach(gymId: string) {
-  const coach = await createSignedInCoach();
+  const coach = await createCoachWithToken();
   await sendInvitation(coach, gymId);
   return coach;
 }
 
 describe("POST /gyms/:id/coaches", () => {
   it("adds an active coach without an account", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
 
     const response = await addCoach(gym, " Captain Nour ");
 
@@ -51,7 +51,7 @@ describe("POST /gyms/:id/coaches", () => {
   });
 
   it("rejects another spelling of the name of a coach at the gym", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     await addCoach(gym, "أحمد سمير");
 
     const response = await addCoach(gym, "احمد  سمير");
@@ -60,7 +60,7 @@ describe("POST /gyms/:id/coaches", () => {
   });
 
   it("accepts the name of a coach who is only invited", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const invitedCoach = await createInvitedCoach(gym.id);
 
     const response = await addCoach(gym, invitedCoach.name);
@@ -69,7 +69,7 @@ describe("POST /gyms/:id/coaches", () => {
   });
 
   it("adds 2 of 5 concurrent coaches to a gym with 48 coaches and an invitation", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     await runConcurrently(48, () => createCoach({ gymId: gym.id }));
     await createInvitedCoach(gym.id);
 
@@ -81,7 +81,7 @@ describe("POST /gyms/:id/coaches", () => {
 
 describe("PATCH /gyms/:id/coaches/:coachId", () => {
   it("makes the new name searchable", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createCoach({ gymId: gym.id });
 
     await renameCoach(gym, coach.id, "Karim Adel");
@@ -91,7 +91,7 @@ describe("PATCH /gyms/:id/coaches/:coachId", () => {
   });
 
   it("accepts a change of case in the coach's own name", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createCoach({ gymId: gym.id, name: "karim adel" });
 
     const response = await renameCoach(gym, coach.id, "Karim Adel");
@@ -100,8 +100,8 @@ describe("PATCH /gyms/:id/coaches/:coachId", () => {
   });
 
   it("answers 403 for a coach with an account", async () => {
-    const gym = await createOwnedGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const gym = await createGymWithToken();
+    const coach = await createCoachWithToken({ gymId: gym.id });
 
     const response = await renameCoach(gym, coach.id, "Karim Adel");
 
@@ -111,7 +111,7 @@ describe("PATCH /gyms/:id/coaches/:coachId", () => {
   it("answers 404 for a coach of another gym", async () => {
     const otherCoach = await createCoach({ gymId: (await createGym()).id });
 
-    const response = await renameCoach(await createOwnedGym(), otherCoach.id, "Karim Adel");
+    const response = await renameCoach(await createGymWithToken(), otherCoach.id, "Karim Adel");
 
     expect(response.status).toBe(404);
   });
@@ -119,7 +119,7 @@ describe("PATCH /gyms/:id/coaches/:coachId", () => {
 
 describe("DELETE /gyms/:id/coaches/:coachId", () => {
   it("leaves the coach's classes without a coach", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createCoach({ gymId: gym.id });
     await createClassSession({ gymId: gym.id, coachId: coach.id });
 
@@ -129,7 +129,7 @@ describe("DELETE /gyms/:id/coaches/:coachId", () => {
   });
 
   it("deletes a coach added by name", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createCoach({ gymId: gym.id });
 
     await removeCoach(gym, coach.id);
@@ -138,8 +138,8 @@ describe("DELETE /gyms/:id/coaches/:coachId", () => {
   });
 
   it("keeps the profile and the ratings of a coach with an account", async () => {
-    const gym = await createOwnedGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const gym = await createGymWithToken();
+    const coach = await createCoachWithToken({ gymId: gym.id });
     const review = await createReview({ gymId: gym.id });
     await createCoachRating({ reviewId: review.id, coachId: coach.id });
 
@@ -149,9 +149,9 @@ describe("DELETE /gyms/:id/coaches/:coachId", () => {
   });
 
   it("keeps an invitation that claimed the removed coach", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const claimedCoach = await createCoach({ gymId: gym.id });
-    await sendInvitation(await createSignedInCoach(), gym.id, claimedCoach.id);
+    await sendInvitation(await createCoachWithToken(), gym.id, claimedCoach.id);
 
     await removeCoach(gym, claimedCoach.id);
 
@@ -161,7 +161,7 @@ describe("DELETE /gyms/:id/coaches/:coachId", () => {
   it("answers 404 for a coach of another gym", async () => {
     const otherCoach = await createCoach({ gymId: (await createGym()).id });
 
-    const response = await removeCoach(await createOwnedGym(), otherCoach.id);
+    const response = await removeCoach(await createGymWithToken(), otherCoach.id);
 
     expect(response.status).toBe(404);
   });
@@ -169,7 +169,7 @@ describe("DELETE /gyms/:id/coaches/:coachId", () => {
 
 describe("POST /gyms/:id/coaches/:coachId/accept", () => {
   it("lists the coach on the public gym", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createInvitedCoach(gym.id);
 
     await acceptInvitation(gym, coach.id);
@@ -187,13 +187,13 @@ describe("POST /gyms/:id/coaches/:coachId/accept", () => {
   });
 
   it("does not link a coach who sent no invitation", async () => {
-    const response = await acceptInvitation(await createOwnedGym(), (await createCoach()).id);
+    const response = await acceptInvitation(await createGymWithToken(), (await createCoach()).id);
 
     expect(response.body.code).toBe("invitation_not_found");
   });
 
   it("accepts 1 of 3 concurrent invitations at a gym with 49 coaches", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     await runConcurrently(49, () => createCoach({ gymId: gym.id }));
     const invitedCoaches = await runConcurrently(3, () => createInvitedCoach(gym.id));
 
@@ -205,7 +205,7 @@ describe("POST /gyms/:id/coaches/:coachId/accept", () => {
 
 describe("POST /gyms/:id/coaches/:coachId/decline", () => {
   it("removes the gym from the coach's profile", async () => {
-    const gym = await createOwnedGym();
+    const gym = await createGymWithToken();
     const coach = await createInvitedCoach(gym.id);
 
     await declineInvitation(gym, coach.id);
@@ -214,8 +214,8 @@ describe("POST /gyms/:id/coaches/:coachId/decline", () => {
   });
 
   it("keeps an active coach whose claim is declined", async () => {
-    const gym = await createOwnedGym();
-    const coach = await createSignedInCoach({ gymId: gym.id });
+    const gym = await createGymWithToken();
+    const coach = await createCoachWithToken({ gymId: gym.id });
     await sendInvitation(coach, gym.id, (await createCoach({ gymId: gym.id })).id);
 
     await declineInvitation(gym, coach.id);

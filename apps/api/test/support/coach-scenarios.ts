@@ -1,18 +1,18 @@
 import type { TestApp } from "./test-app.js";
 
-interface SignedIn {
+interface GymWithToken {
   id: string;
   token: string;
 }
 
 /** Builders and requests for both sides of a link. Each gym and coach carries its user's token. */
-export function createCoachScenarios({ client, createUser, createGym, createCoach }: TestApp) {
-  async function createOwnedGym(values: Parameters<typeof createGym>[0] = {}) {
-    const { id, token, email } = await createUser();
-    return { ...(await createGym({ ownerId: id, ...values })), token, ownerEmail: email };
+export function createCoachScenarios({ client, createUser, createOwnedGym, createCoach }: TestApp) {
+  async function createGymWithToken(values: Parameters<typeof createOwnedGym>[0] = {}) {
+    const { gym, token } = await createOwnedGym(values);
+    return { ...gym, token };
   }
 
-  async function createSignedInCoach(values: Parameters<typeof createCoach>[0] = {}) {
+  async function createCoachWithToken(values: Parameters<typeof createCoach>[0] = {}) {
     const { id, token } = await createUser();
     return { ...(await createCoach({ userId: id, ...values })), userId: id, token };
   }
@@ -24,14 +24,14 @@ export function createCoachScenarios({ client, createUser, createGym, createCoac
     });
   }
 
-  function acceptInvitation({ id, token }: SignedIn, coachId: string, claimedCoachId?: string) {
+  function acceptInvitation({ id, token }: GymWithToken, coachId: string, claimedCoachId?: string) {
     return client.post(`/gyms/${id}/coaches/${coachId}/accept`, {
       token,
       body: { claimedCoachId },
     });
   }
 
-  async function listGymCoaches({ id, token }: SignedIn) {
+  async function listGymCoaches({ id, token }: GymWithToken) {
     return (await client.get(`/gyms/${id}/coaches`, { token })).body.items;
   }
 
@@ -44,8 +44,8 @@ export function createCoachScenarios({ client, createUser, createGym, createCoac
   }
 
   return {
-    createOwnedGym,
-    createSignedInCoach,
+    createGymWithToken,
+    createCoachWithToken,
     sendInvitation,
     acceptInvitation,
     listGymCoaches,
