@@ -4,12 +4,17 @@ import { useTranslation } from "react-i18next";
 import { useUnusedVisits } from "@/hooks/visit/use-visits";
 import { UnusedVisitRow } from "./UnusedVisitRow";
 
-/** Renders only while the user has an unused visit at the gym. It replaces the current screen. */
-export function ContinueReviewRow({ gymId }: { gymId: string }): ReactNode {
+interface ContinueReviewRowProps {
+  gymId: string;
+  /** Rendered while the user has no unused visit at the gym. */
+  fallback?: ReactNode;
+}
+
+export function ContinueReviewRow({ gymId, fallback }: ContinueReviewRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const visit = useUnusedVisits().data?.find(({ gym }) => gym.id === gymId);
-  if (!visit) return null;
+  if (!visit) return fallback;
 
   return (
     <UnusedVisitRow

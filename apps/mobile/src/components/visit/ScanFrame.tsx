@@ -17,7 +17,7 @@ export function ScanFrame({ isChecking }: { isChecking: boolean }): ReactNode {
   const sideStyle = { flex: 1, backgroundColor: scrim };
 
   return (
-    <Row aria-hidden align="stretch">
+    <Row aria-hidden align="stretch" style={styles.row}>
       <View style={sideStyle} />
       <View style={isChecking && { backgroundColor: scrim }}>
         <Svg width={size} height={size} viewBox="0 0 100 100" fill="none">
@@ -36,3 +36,5 @@ export function ScanFrame({ isChecking }: { isChecking: boolean }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { pointerEvents: "none" } });

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ScannerProps } from "@/adapters/camera";
 import { Card } from "@/components/ui/Card";
@@ -40,7 +40,7 @@ export function Viewfinder({ gymId, isChecking, onScan, onError }: ViewfinderPro
       <View style={styles.page}>
         {isFocused && <StatusBar style="light" />}
         {isFocused && <Scanner isTorchOn={isTorchOn} onScan={onScan} onError={onError} />}
-        <View style={[styles.scrim, { paddingTop: insets.top }]}>
+        <Column justify="space-between" style={[styles.top, { paddingTop: insets.top }]}>
           <ScreenHeader backKind="close" backVariant="overPhoto">
             <IconButton
               variant="overPhoto"
@@ -50,26 +50,33 @@ export function Viewfinder({ gymId, isChecking, onScan, onError }: ViewfinderPro
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           </ScreenHeader>
-        </View>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Column gap="sm" justify="flex-end" style={[styles.scrim, styles.titles]}>
-            <Text role="heading" variant="title" align="center">
+          <Column gap="xs" style={styles.titles}>
+            <Text
+              role="heading"
+              variant="title"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {t(isChecking ? "visit.checkingTitle" : "visit.title")}
             </Text>
             <Text align="center" numberOfLines={2}>
               {isChecking ? t("visit.checkingMessage") : instruction}
             </Text>
           </Column>
-          <ScanFrame isChecking={isChecking} />
-          <Column
-            gap="sm"
-            justify="flex-end"
-            style={[styles.scrim, styles.notes, { paddingBottom: insets.bottom + SPACING.md }]}
-          >
-            {!isChecking && <ContinueReviewRow gymId={gymId} />}
+        </Column>
+        <ScanFrame isChecking={isChecking} />
+        <Column
+          gap="sm"
+          justify="flex-end"
+          style={[styles.bottom, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          {isChecking ? (
             <PrivacyNote />
-          </Column>
-        </ScrollView>
+          ) : (
+            <ContinueReviewRow gymId={gymId} fallback={<PrivacyNote />} />
+          )}
+        </Column>
       </View>
     </ColorSchemeContext>
   );
@@ -93,9 +100,8 @@ function PrivacyNote(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.dark.background },
-  scrim: { backgroundColor: COLORS.dark.scrim },
-  content: { flexGrow: 1 },
-  titles: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xxl },
-  notes: { flexGrow: 3, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.xl },
+  top: { minHeight: "31%", backgroundColor: COLORS.dark.scrim },
+  titles: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xl },
+  bottom: { flex: 1, paddingHorizontal: PAGE_MARGIN, backgroundColor: COLORS.dark.scrim },
   privacyNote: { paddingHorizontal: 14, paddingVertical: SPACING.md },
 });
