@@ -105,3 +105,9 @@ dialog::backdrop {
 :root[dir="rtl"] [style*="text-align: right"]:not(input, textarea) {
   text-align: left !important;
 }
+
+/* A phone draws no outline around a focused input; the app's own border shows the focus. */
+input,
+textarea {
+  outline: none;
+}

@@ -20,12 +20,11 @@
   display: grid;
   gap: 6px;
   padding: 14px 14px 8px;
-  border: 0;
   background: #fff;
   box-shadow: 0 6px 18px #0008;
   color: #000;
   font: 12px var(--font);
-  cursor: pointer;
+  text-align: center;
   translate: -50% -50%;
   rotate: -3deg;
 }
