@@ -11,7 +11,7 @@ export const handleListGyms: Controller<typeof listGymsRoute> = async (context) 
 
 export const handleListGymMarkers: Controller<typeof listGymMarkersRoute> = async (context) => {
   const page = await listGymMarkers(context.var.dependencies, context.req.valid("query"));
-  return context.json(page, 200);
+  return sendJsonText(context, page);
 };
 
 export const handleGetGym: Controller<typeof getGymRoute> = async (context) => {

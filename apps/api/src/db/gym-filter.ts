@@ -1,6 +1,6 @@
 import { and, type SQL, sql } from "drizzle-orm";
 import { getDayOfWeek } from "../domain/cairo-time.js";
-import { LEVELS, SPORTS } from "../domain/enums.js";
+import { LEVELS } from "../domain/enums.js";
 import { NUMBER_RANGES } from "../domain/limits.js";
 import type { GymFilters } from "../schemas/gym-filter.schema.js";
 import { getNameSearchValues, matchName } from "./name-search.js";
@@ -42,7 +42,7 @@ export function getFilterValues(filters: GymFilters, firstDate: string): Record<
   return {
     firstDate,
     firstDayOfWeek: getDayOfWeek(firstDate),
-    sports: filters.sport ?? SPORTS,
+    sports: filters.sport,
     governorate: filters.governorate,
     district: filters.district,
     dayOfWeek: filters.dayOfWeek,
@@ -59,12 +59,17 @@ export function getFilterValues(filters: GymFilters, firstDate: string): Record<
 export const classSessionDate: SQL<string> = sql`(${placeholder("firstDate")}::date
   + (${classSessions.dayOfWeek} - ${placeholder("firstDayOfWeek")} + 7) % 7)`;
 
-const isInEffect = sql`${classSessions.timetableKind} = case
-    when ${classSessionDate} between ${gyms.ramadanStartDate} and ${gyms.ramadanEndDate}
-    then 'ramadan'::timetable_kind else 'regular' end
-  and not exists (
+const isRamadan = sql`(${classSessionDate}
+  between ${gyms.ramadanStartDate} and ${gyms.ramadanEndDate}) is true`;
+
+// The first test is evaluated from one hash table, and spares most gyms the second's index lookup.
+const isGymOpen = sql`(
+  ${classSessions.gymId} not in (
+    select ${gymClosures.gymId} from ${gymClosures}
+    where ${gymClosures.endDate} >= ${placeholder("firstDate")})
+  or not exists (
     select from ${gymClosures} where ${gymClosures.gymId} = ${classSessions.gymId}
-      and ${classSessionDate} between ${gymClosures.startDate} and ${gymClosures.endDate})`;
+      and ${classSessionDate} between ${gymClosures.startDate} and ${gymClosures.endDate}))`;
 
 /** The condition on a `classSessions` row, joined to its gym, that meets every class filter. */
 export function matchClassSession(variant: FilterVariant): SQL | undefined {
@@ -76,7 +81,8 @@ export function matchClassSession(variant: FilterVariant): SQL | undefined {
     sql`${classSessions.endMin} > ${placeholder("rangeStartMin")}`,
     sql`(${classSessions.isWomenOnly} or not ${placeholder("isWomenOnly")})`,
     sql`(${classSessions.isForKids} or not ${placeholder("isForKids")})`,
-    isInEffect,
+    sql`(${classSessions.timetableKind} = 'ramadan') = (${isRamadan})`,
+    isGymOpen,
   );
 }
 
@@ -86,11 +92,11 @@ export function fromMatchingClassSessions(variant: FilterVariant): SQL {
     where ${classSessions.gymId} = ${gyms.id} and ${matchClassSession(variant)}`;
 }
 
-const hasMatchingName = sql`${gyms.id} in (
-  select ${gyms.id} from ${gyms} where ${matchName(gyms.searchName)}
-  union all
-  select ${gymCoaches.gymId} from ${coaches} join ${gymCoaches} on ${gymCoaches.coachId} = ${coaches.id}
-  where ${gymCoaches.status} = 'active' and ${matchName(coaches.searchName)})`;
+// Under OR, PostgreSQL runs the subquery once. As a join, it can be planned to run once per gym.
+const hasMatchingName = sql`(${matchName(gyms.searchName)} or ${gyms.id} in (
+  select ${gymCoaches.gymId}
+  from ${coaches} join ${gymCoaches} on ${gymCoaches.coachId} = ${coaches.id}
+  where ${gymCoaches.status} = 'active' and ${matchName(coaches.searchName)}))`;
 
 /** The condition on a `gyms` row that is public and meets the area and search filters. */
 export function matchGymAreaAndName(variant: FilterVariant): SQL | undefined {
@@ -104,12 +110,10 @@ export function matchGymAreaAndName(variant: FilterVariant): SQL | undefined {
 
 /** The condition on a `gyms` row that is public and meets every filter. */
 export function matchGym(variant: FilterVariant): SQL | undefined {
-  if (variant.hasClassFilter) {
-    return and(
-      matchGymAreaAndName(variant),
-      sql`exists (select ${fromMatchingClassSessions(variant)})`,
-    );
-  }
-  const hasSport = variant.hasSport ? sql`${gyms.sports} && ${placeholder("sports")}` : undefined;
-  return and(matchGymAreaAndName(variant), hasSport);
+  return and(
+    matchGymAreaAndName(variant),
+    // A class's sport is always one of its gym's, so this also holds with class filters.
+    variant.hasSport ? sql`${gyms.sports} && ${placeholder("sports")}` : undefined,
+    variant.hasClassFilter ? sql`exists (select ${fromMatchingClassSessions(variant)})` : undefined,
+  );
 }

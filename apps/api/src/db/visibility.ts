@@ -1,9 +1,9 @@
 import { type SQL, sql } from "drizzle-orm";
 import { coaches } from "./schema/coaches.js";
-import { gyms } from "./schema/gyms.js";
+import { gyms, matchPublicGym } from "./schema/gyms.js";
 
 /** The condition on `gyms` of every public response: neither draft, hidden nor suspended. */
-export const isGymPublic: SQL = sql`(${gyms.status} = 'published' and ${gyms.suspendedAt} is null)`;
+export const isGymPublic: SQL = matchPublicGym(gyms);
 
 /** A coach with an account is always public; one added by name only while the gym is. */
 export const isCoachPublic: SQL = sql`(${coaches.managingGymId} is null or exists (

@@ -9,6 +9,9 @@ export interface Page<Item> {
 /** The values of the ORDER BY columns in the last row of a page. */
 type SortKey = readonly (string | number)[];
 
+/** Completes a sort key that precedes every row, for the first page of a prepared statement. */
+export const NIL_ID = "00000000-0000-0000-0000-000000000000";
+
 export function encodeCursor(sortKey: SortKey): string {
   return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
 }
@@ -27,14 +30,23 @@ export function decodeCursor<Key>(
 }
 
 /** `rows` come from a query limited to `limit + 1`: the extra row shows that a next page exists. */
+export function getNextCursor<Row>(
+  rows: readonly Row[],
+  limit: number,
+  getSortKey: (row: Row) => SortKey,
+): string | null {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return lastRow === undefined ? null : encodeCursor(getSortKey(lastRow));
+}
+
+/** `rows` come from a query limited to `limit + 1`. */
 export function buildPage<Row, Item>(
   rows: readonly Row[],
   limit: number,
   { getItem, getSortKey }: { getItem: (row: Row) => Item; getSortKey: (row: Row) => SortKey },
 ): Page<Item> {
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(getItem),
-    nextCursor: lastRow === undefined ? null : encodeCursor(getSortKey(lastRow)),
+    nextCursor: getNextCursor(rows, limit, getSortKey),
   };
 }

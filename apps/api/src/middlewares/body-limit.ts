@@ -3,6 +3,7 @@ import { bodyLimit } from "hono/body-limit";
 import { ApiError } from "../lib/api-error.js";
 import type { AppEnv } from "../lib/app-types.js";
 
+const MAX_TEXT_BYTES = 64 * 1024;
 const BINARY_CONTENT_TYPE = /^(image\/|application\/octet-stream)/i;
 
 function createBodyLimit(code: string, maxBytes: number): MiddlewareHandler<AppEnv> {
@@ -15,12 +16,16 @@ function createBodyLimit(code: string, maxBytes: number): MiddlewareHandler<AppE
   });
 }
 
-const limitSmallBody = createBodyLimit("body_too_large", 64 * 1024);
+const limitSmallBody = createBodyLimit("body_too_large", MAX_TEXT_BYTES);
 
 /** Skips binary bodies: JSON routes refuse them unread, and photo routes add `limitPhotoBody`. */
-export const limitTextBody: MiddlewareHandler<AppEnv> = (context, next) =>
-  BINARY_CONTENT_TYPE.test(context.req.header("Content-Type") ?? "")
-    ? next()
-    : limitSmallBody(context, next);
+export const limitTextBody: MiddlewareHandler<AppEnv> = (context, next) => {
+  const { req: request } = context;
+  const isBinary = BINARY_CONTENT_TYPE.test(request.header("Content-Type") ?? "");
+  // `bodyLimit` opens a web stream for every request, which costs more than a small request does.
+  const isKnownToFit =
+    request.method === "GET" || Number(request.header("Content-Length")) <= MAX_TEXT_BYTES;
+  return isBinary || isKnownToFit ? next() : limitSmallBody(context, next);
+};
 
 export const limitPhotoBody = createBodyLimit("photo_too_large", 10 * 1024 * 1024);

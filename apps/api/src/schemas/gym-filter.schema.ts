@@ -5,7 +5,7 @@ import { districtIdSchema, governorateIdSchema } from "./governorate.schema.js";
 import { decimalInput, integerInput } from "./number.schema.js";
 import { plainText } from "./text.schema.js";
 
-const switchSchema = z
+export const switchSchema = z
   .stringbool({ truthy: ["true"], falsy: ["false"] })
   .openapi({ type: "boolean", description: "`false` is the same as no value." });
 

@@ -3,7 +3,7 @@ import { minutesInDay } from "date-fns/constants";
 import { NUMBER_RANGES } from "../domain/limits.js";
 import { createPageSchema, dateSchema, pageQuerySchema } from "./common.schema.js";
 import { classSessionSchema, gymSummarySchema } from "./gym.schema.js";
-import { gymFiltersSchema } from "./gym-filter.schema.js";
+import { gymFiltersSchema, switchSchema } from "./gym-filter.schema.js";
 import { integerInput } from "./number.schema.js";
 
 export const scheduledClassQuerySchema = gymFiltersSchema
@@ -13,6 +13,9 @@ export const scheduledClassQuerySchema = gymFiltersSchema
     windowEndMin: integerInput({ min: 1, max: 2 * minutesInDay })
       .default(minutesInDay)
       .openapi({ description: "Exclusive. A value over 1440 lies on the day after `date`." }),
+    startsInWindow: switchSchema
+      .optional()
+      .openapi({ description: "Leaves out classes that started before `windowStartMin`." }),
     orderBy: z.enum(["startMin", "endMin"]).default("startMin"),
     cursor: pageQuerySchema.shape.cursor,
     limit: integerInput({ min: 1, max: 200 }).default(50),

@@ -1,5 +1,6 @@
-import { and, type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { z } from "zod";
+import { getOnlyRow } from "../db/database.js";
 import {
   classSessionDate,
   type FilterVariant,
@@ -9,14 +10,19 @@ import {
   matchGym,
 } from "../db/gym-filter.js";
 import { buildGymFields } from "../db/json/gym-json.js";
-import { buildJsonObject, castToJsonText } from "../db/json/json-builders.js";
+import {
+  buildJsonArray,
+  buildJsonObject,
+  castToJsonText,
+  type JsonFields,
+} from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getCairoDate } from "../domain/cairo-time.js";
 import type { JsonText } from "../lib/json-text.js";
-import { buildPage, decodeCursor, type Page } from "../lib/pagination.js";
+import { decodeCursor, getNextCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { idSchema } from "../schemas/common.schema.js";
 import type { GymListItem, GymMarker, GymPage } from "../schemas/gym.schema.js";
 import type { GymFilters, GymListQuery } from "../schemas/gym-filter.schema.js";
@@ -30,53 +36,53 @@ interface ListVariant extends FilterVariant {
 
 /** The haversine distance from the visitor, on a sphere with a diameter of 12,742 km. */
 const distanceM = sql`round(12742000 * asin(least(1, sqrt(
-  sind((${gyms.lat} - ${placeholder("lat")}) / 2) ^ 2
-  + cosd(${gyms.lat}) * cosd(${placeholder("lat")})
-    * sind((${gyms.lng} - ${placeholder("lng")}) / 2) ^ 2))))`;
+  sin(radians(${gyms.lat} - ${placeholder("lat")}) / 2) ^ 2
+  + cos(radians(${gyms.lat})) * cos(radians(${placeholder("lat")}))
+    * sin(radians(${gyms.lng} - ${placeholder("lng")}) / 2) ^ 2))))`;
 
-function buildListItemJson(variant: ListVariant): SQL<GymListItem> {
+/** The highest value comes first in either order. */
+const SORT_VALUES = { rating: gyms.ratingScore, distance: sql`-${distanceM}` };
+
+function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
   const matchingIds = sql`array(select ${classSessions.id} ${fromMatchingClassSessions(variant)}
     order by ${classSessionDate}, ${classSessions.startMin}, ${classSessions.id})`;
-  return buildJsonObject<GymListItem>({
+  return {
     ...buildGymFields(GYM_JSON_PLACEHOLDERS),
     matchingClassSessionIds: variant.hasClassFilter ? matchingIds : sql`'[]'::json`,
     distanceM: variant.order === "distance" ? distanceM : sql`null`,
-  });
+  };
 }
 
 const getListStatement = definePreparedStatement((database, variant: ListVariant) => {
-  const sortValue = variant.order === "distance" ? distanceM : sql`-${gyms.ratingScore}`;
-  const matches = database.$with("matches").as(
-    database
-      .select({ id: gyms.id, sortValue: sql<number>`${sortValue}`.as("sort_value") })
-      .from(gyms)
-      .where(matchGym(variant)),
+  // A filter that reads other tables runs once. A cheaper one runs again for the page, where it
+  // can follow the rating index and stop after `limit` rows.
+  const isFilterCostly = variant.hasClassFilter || variant.hasQuery;
+  const items = buildJsonArray(
+    buildListItemFields(variant),
+    sql`from page join ${gyms} on ${gyms.id} = page.id
+      order by sort_value desc, page.id desc limit ${placeholder("limit")}`,
   );
-  const total = database
-    .select({ count: sql<number>`count(*)::int`.as("total_count") })
-    .from(matches)
-    .as("total");
-  const page = database
-    .select()
-    .from(matches)
-    .where(
-      sql`(${matches.sortValue}, ${matches.id}) > (${placeholder("afterSortValue")}, ${placeholder("afterId")})`,
-    )
-    .orderBy(sql`${matches.sortValue}`, matches.id)
-    .limit(placeholder("rowLimit"))
-    .as("page");
   return database
-    .with(matches)
     .select({
-      totalCount: total.count,
-      id: gyms.id,
-      sortValue: page.sortValue,
-      json: castToJsonText(buildListItemJson(variant)),
+      totalCount: sql<number>`total_count`,
+      sortKeys: sql<[sortValue: number, id: string][]>`sort_keys`,
+      itemsJson: sql<JsonText<GymListItem[]>>`items_json`,
     })
-    .from(total)
-    .leftJoin(page, sql`true`)
-    .leftJoin(gyms, and(sql`${gyms.id} = ${page.id}`))
-    .orderBy(sql`${page.sortValue}`, page.id);
+    .from(sql`(
+      with matches as ${isFilterCostly ? sql`materialized` : sql`not materialized`} (
+        select ${gyms.id}, ${SORT_VALUES[variant.order]} as sort_value
+        from ${gyms} where ${matchGym(variant)}
+      ), page as (
+        select * from matches
+        where (sort_value, id) < (${placeholder("afterSortValue")}, ${placeholder("afterId")})
+        order by sort_value desc, id desc limit ${placeholder("limit")} + 1
+      )
+      select
+        (select count(*)::int from matches) as total_count,
+        array(select json_build_array(sort_value, id) from page
+          order by sort_value desc, id desc) as sort_keys,
+        ${castToJsonText(items)} as items_json
+    ) result`);
 });
 
 export async function listGyms(
@@ -85,10 +91,10 @@ export async function listGyms(
 ): Promise<JsonText<GymPage>> {
   const { lat, lng, limit } = query;
   const order = lat === undefined ? "rating" : "distance";
-  const cursorSchema = z.tuple([z.literal(order), z.number(), idSchema]);
-  const [, afterSortValue = -Infinity, afterId = null] =
-    decodeCursor(query.cursor, cursorSchema) ?? [];
+  const cursor = decodeCursor(query.cursor, z.tuple([z.literal(order), z.number(), idSchema]));
+  const [, afterSortValue, afterId] = cursor ?? [order, Infinity, NIL_ID];
   const jsonValues = getGymJsonValues(dependencies);
+
   const statement = getListStatement(dependencies.database, { ...getFilterVariant(query), order });
   const rows = await statement.execute({
     ...jsonValues,
@@ -97,31 +103,30 @@ export async function listGyms(
     lng,
     afterSortValue,
     afterId,
-    rowLimit: limit + 1,
-  });
-  const { items, nextCursor } = buildPage(
-    rows.filter((row) => row.id !== null),
     limit,
-    {
-      getItem: (row) => row.json,
-      getSortKey: (row) => [order, row.sortValue, String(row.id)],
-    },
-  );
-  return `{"items":[${items.join(",")}],"nextCursor":${JSON.stringify(nextCursor)},"totalCount":${rows[0]?.totalCount}}`;
+  });
+
+  const { itemsJson, sortKeys, totalCount } = getOnlyRow(rows);
+  const nextCursor = getNextCursor(sortKeys, limit, (sortKey) => [order, ...sortKey]);
+  return `{"items":${itemsJson},"nextCursor":${JSON.stringify(nextCursor)},"totalCount":${totalCount}}`;
 }
 
-const getMarkersStatement = definePreparedStatement((database, variant: FilterVariant) =>
-  database
-    .select({ id: gyms.id, lat: sql<number>`${gyms.lat}`, lng: sql<number>`${gyms.lng}` })
-    .from(gyms)
-    .where(matchGym(variant)),
-);
+const getMarkersStatement = definePreparedStatement((database, variant: FilterVariant) => {
+  const items = buildJsonArray<GymMarker>(
+    { id: gyms.id, lat: gyms.lat, lng: gyms.lng },
+    sql`from ${gyms} where ${matchGym(variant)}`,
+  );
+  const page = buildJsonObject<Page<GymMarker>>({ items, nextCursor: sql`null` });
+  return database
+    .select({ json: castToJsonText(sql<Page<GymMarker>>`page`) })
+    .from(sql`${page} result (page)`);
+});
 
 export async function listGymMarkers(
   { database, clock }: ServerDependencies,
   filters: GymFilters,
-): Promise<Page<GymMarker>> {
+): Promise<JsonText<Page<GymMarker>>> {
   const values = getFilterValues(filters, getCairoDate(clock.getCurrentTime()));
-  const items = await getMarkersStatement(database, getFilterVariant(filters)).execute(values);
-  return { items, nextCursor: null };
+  return getOnlyRow(await getMarkersStatement(database, getFilterVariant(filters)).execute(values))
+    .json;
 }

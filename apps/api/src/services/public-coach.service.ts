@@ -36,23 +36,28 @@ const FROM_COACH_GYMS = sql`from ${gymCoaches} join ${gyms} on ${gyms.id} = ${gy
 const isAfterCursor = sql`(${coaches.ratingCount}, ${coaches.id})
   < (${placeholder("afterRatingCount")}, ${placeholder("afterId")})`;
 
-const getSearchStatement = definePreparedStatement(
-  (database, { hasCursor }: { hasCursor: boolean }) =>
-    database
-      .select({
-        coach: buildJsonObject<CoachListItem>({
-          ...buildCoachSummaryFields(publicBaseUrl),
-          sports: coaches.sports,
-          gymNames: sql`array(select ${gyms.name} ${FROM_COACH_GYMS})`,
-        }),
-      })
-      .from(coaches)
-      .where(
-        and(matchName(coaches.searchName), isCoachPublic, hasCursor ? isAfterCursor : undefined),
-      )
-      .orderBy(desc(coaches.ratingCount), desc(coaches.id))
-      .limit(placeholder("rowLimit")),
-);
+const MOST_RATED_FIRST = [desc(coaches.ratingCount), desc(coaches.id)];
+
+const getSearchStatement = definePreparedStatement((database, hasCursor: boolean) => {
+  // Sorting in a subquery limits the gym lookup of `isCoachPublic` to the rows of one page.
+  const sortedMatches = database
+    .select()
+    .from(coaches)
+    .where(and(matchName(coaches.searchName), hasCursor ? isAfterCursor : undefined))
+    .orderBy(...MOST_RATED_FIRST)
+    .as("coaches");
+  const coach = buildJsonObject<CoachListItem>({
+    ...buildCoachSummaryFields(publicBaseUrl),
+    sports: coaches.sports,
+    gymNames: sql`array(select ${gyms.name} ${FROM_COACH_GYMS})`,
+  });
+  return database
+    .select({ coach })
+    .from(sortedMatches)
+    .where(isCoachPublic)
+    .orderBy(...MOST_RATED_FIRST)
+    .limit(placeholder("rowLimit"));
+});
 
 /** Lists the public coaches whose name matches, the most rated first. */
 export async function searchCoaches(
@@ -60,7 +65,7 @@ export async function searchCoaches(
   { query, cursor, limit }: CoachSearchQuery,
 ): Promise<Page<CoachListItem>> {
   const [afterRatingCount, afterId] = decodeCursor(cursor, cursorSchema) ?? [];
-  const rows = await getSearchStatement(database, { hasCursor: cursor !== undefined }).execute({
+  const rows = await getSearchStatement(database, cursor !== undefined).execute({
     ...getNameSearchValues(query),
     publicBaseUrl: config.publicBaseUrl,
     afterRatingCount,

@@ -1,5 +1,5 @@
 import { minutesInDay } from "date-fns/constants";
-import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { and, eq, gt, gte, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import {
   classSessionDate,
@@ -17,7 +17,7 @@ import { gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { addDaysToDate } from "../domain/cairo-time.js";
-import { buildPage, decodeCursor, type Page } from "../lib/pagination.js";
+import { buildPage, decodeCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { dateSchema, idSchema } from "../schemas/common.schema.js";
 import type { ScheduledClass, ScheduledClassQuery } from "../schemas/scheduled-class.schema.js";
 
@@ -45,6 +45,7 @@ const getDayStatement = definePreparedStatement(
           matchGymAreaAndName(variant),
           matchClassSession(variant),
           eq(classSessions.dayOfWeek, placeholder("firstDayOfWeek")),
+          gte(classSessions.startMin, placeholder("earliestStartMin")),
           lt(classSessions.startMin, placeholder("windowEndMin")),
           gt(classSessions.endMin, placeholder("windowStartMin")),
           sql`(${sortColumn}, ${classSessions.id}) > (${placeholder("afterMin")}, ${placeholder("afterId")})`,
@@ -64,7 +65,7 @@ export async function listScheduledClasses(
   const [afterDate, afterMin, afterId] = decodeCursor(query.cursor, cursorSchema) ?? [
     query.date,
     -1,
-    null,
+    NIL_ID,
   ];
   const statement = getDayStatement(database, { ...getFilterVariant(query), orderBy });
   const rows: { item: ScheduledClass }[] = [];
@@ -72,10 +73,12 @@ export async function listScheduledClasses(
   for (const dayOffset of windowEndMin > minutesInDay ? [0, 1] : [0]) {
     const date = addDaysToDate(query.date, dayOffset);
     if (date < afterDate || rows.length > limit) continue;
+    const dayWindowStartMin = windowStartMin - dayOffset * minutesInDay;
     const dayRows = await statement.execute({
       ...getFilterValues(query, date),
       publicBaseUrl: config.publicBaseUrl,
-      windowStartMin: windowStartMin - dayOffset * minutesInDay,
+      earliestStartMin: query.startsInWindow ? dayWindowStartMin : 0,
+      windowStartMin: dayWindowStartMin,
       windowEndMin: windowEndMin - dayOffset * minutesInDay,
       afterMin: date === afterDate ? afterMin : -1,
       afterId,

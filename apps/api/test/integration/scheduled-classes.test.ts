@@ -85,6 +85,21 @@ describe("GET /class-sessions", () => {
     },
   );
 
+  it("leaves out a class that started a minute before the window with startsInWindow", async () => {
+    const { id: gymId } = await createGym();
+    await createClassSession({ gymId, startMin: 1379, endMin: 1440 });
+    const first = await createClassSession({ gymId, startMin: 1380, endMin: 1440 });
+    const second = await createClassSession({ gymId, dayOfWeek: 3, startMin: 0, endMin: 60 });
+
+    const items = await listClasses({
+      windowStartMin: 1380,
+      windowEndMin: 1500,
+      startsInWindow: true,
+    });
+
+    expect(getIds(items)).toEqual([first.id, second.id]);
+  });
+
   it("switches to the Ramadan timetable at midnight inside one window", async () => {
     const { id: gymId } = await createGym({
       ramadanStartDate: "2027-01-12",

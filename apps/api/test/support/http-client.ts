@@ -15,7 +15,7 @@ export interface RequestOptions {
   remoteAddress?: string;
 }
 
-function buildUrl(path: string, query: RequestOptions["query"] = {}): string {
+export function buildUrl(path: string, query: RequestOptions["query"] = {}): string {
   const searchParams = new URLSearchParams();
   for (const [name, values = []] of Object.entries(query)) {
     for (const value of [values].flat()) searchParams.append(name, String(value));

@@ -77,7 +77,7 @@ export const gymCoaches = pgTable(
   },
   (table) => [
     primaryKey({ name: "gym_coaches_pkey", columns: [table.gymId, table.coachId] }),
-    index("gym_coaches_coach_index").on(table.coachId),
+    index("gym_coaches_coach_index").on(table.coachId, table.status, table.gymId),
     index("gym_coaches_claimed_coach_index").on(table.claimedCoachId),
   ],
 );

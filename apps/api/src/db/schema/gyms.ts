@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import {
   check,
   date,
@@ -26,6 +26,11 @@ import { users } from "./users.js";
 
 export const sportEnum = pgEnum("sport", SPORTS);
 export const gymStatusEnum = pgEnum("gym_status", GYM_STATUSES);
+
+/** The condition of the partial indexes. Queries use it as `isGymPublic`. */
+export function matchPublicGym(columns: Record<"status" | "suspendedAt", SQLWrapper>): SQL {
+  return sql`(${columns.status} = 'published' and ${columns.suspendedAt} is null)`;
+}
 
 export const gyms = pgTable(
   "gyms",
@@ -65,10 +70,22 @@ export const gyms = pgTable(
   },
   (table) => [
     index("gyms_owner_index").on(table.ownerId),
-    index("gyms_rating_score_index").on(table.ratingScore, table.id),
-    index("gyms_governorate_index").on(table.governorate),
-    index("gyms_district_index").on(table.district),
-    index("gyms_search_name_index").using("gin", table.searchName.op("gin_trgm_ops")),
+    index("gyms_public_rating_index").on(table.ratingScore, table.id).where(matchPublicGym(table)),
+    // It holds every column that the filters and the map read, so they skip the wide table rows.
+    index("gyms_public_filter_index")
+      .on(
+        table.governorate,
+        table.district,
+        table.id,
+        table.ratingScore,
+        table.lat,
+        table.lng,
+        table.sports,
+        table.searchName,
+        table.ramadanStartDate,
+        table.ramadanEndDate,
+      )
+      .where(matchPublicGym(table)),
     checkLength("gyms_name_length", table.name, TEXT_LENGTHS.gymName),
     checkLength("gyms_description_length", table.description, TEXT_LENGTHS.gymDescription),
     checkLength("gyms_address_length", table.address, TEXT_LENGTHS.gymAddress),
