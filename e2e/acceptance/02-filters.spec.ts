@@ -57,7 +57,7 @@ test("ladies' beginner kickboxing in Nasr City after 7 pm shows the class that m
   await sheet.getByRole("button", { name: "Apply · 1 gym" }).click();
 
   await expect(page.getByRole("button", { name: /^Gym [AB]/ })).toHaveText([
-    /Gym A.*Today 8:00\sPM · First steps/,
+    /Gym A.*First steps.*Today, 8:00\sPM/,
   ]);
 });
 

@@ -4,6 +4,7 @@ import { addDays, getDayOfWeek, getNextDate } from "./calendar-date";
 
 /** Today and seven more dates, so that a weekly class that has just ended is found again. */
 const SEARCH_DATE_COUNT = 8;
+const CLOSURE_NOTICE_DAY_COUNT = 30;
 
 /** The fields of a gym that decide which classes run on a date. */
 export type GymSchedule = Pick<
@@ -18,6 +19,22 @@ export interface ClassOccurrence {
 
 export function findClosure(schedule: GymSchedule, date: string): GymClosure | undefined {
   return schedule.closures.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+}
+
+/** Splits the closures of the next 30 days by whether they touch the seven dates of the timetable. */
+export function groupUpcomingClosures(
+  schedule: GymSchedule,
+  today: string,
+): { thisWeek: GymClosure[]; later: GymClosure[] } {
+  const closures = schedule.closures.filter(
+    ({ startDate, endDate }) =>
+      today <= endDate && startDate <= addDays(today, CLOSURE_NOTICE_DAY_COUNT),
+  );
+  const nextWeekStartDate = addDays(today, 7);
+  return {
+    thisWeek: closures.filter(({ startDate }) => startDate < nextWeekStartDate),
+    later: closures.filter(({ startDate }) => startDate >= nextWeekStartDate),
+  };
 }
 
 /** Returns the timetable that applies on `date` unless the gym is closed. */

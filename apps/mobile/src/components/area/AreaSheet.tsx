@@ -63,7 +63,7 @@ function AreaPicker({
     <SheetLayout
       // A new list starts at its top.
       key={parentId}
-      title={t(parentId === null ? "explore.area.governorate" : "explore.area.district")}
+      title={t("explore.area.title")}
       headerAction={
         parentId !== null && (
           <Button

@@ -62,6 +62,7 @@ function TimeField({ label, value, earliestMin, latestMin, onChange }: TimeField
       <Chip
         key={minuteOfDay}
         role="radio"
+        isGridCell={minuteOfDay !== null}
         label={describeTime(minuteOfDay)}
         isSelected={minuteOfDay === value}
         onPress={() => {

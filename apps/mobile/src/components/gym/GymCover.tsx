@@ -12,10 +12,11 @@ export interface GymCoverProps {
   photo: Photo | null | undefined;
   /** Selects the drawn cover of a gym without a photo. */
   sport: Sport | undefined;
+  drawingScale?: number;
 }
 
 /** Fills its parent with the photo's thumbnail, or with a drawn cover. */
-export function GymCover({ photo, sport = "mma" }: GymCoverProps): ReactNode {
+export function GymCover({ photo, sport = "mma", drawingScale = 1 }: GymCoverProps): ReactNode {
   if (photo) return <RemoteImage url={photo.thumbnailUrl} />;
   const { gradient, lineColor, path } = SPORT_COVERS[sport];
   return (
@@ -26,6 +27,7 @@ export function GymCover({ photo, sport = "mma" }: GymCoverProps): ReactNode {
         ))}
         <Path
           d={path}
+          transform={`scale(${drawingScale})`}
           stroke={lineColor}
           strokeWidth={3.5}
           strokeLinecap="round"

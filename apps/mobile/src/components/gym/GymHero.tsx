@@ -27,7 +27,7 @@ export function GymHero({ gym }: { gym: Gym }): ReactNode {
       {gym.photos.length > 0 ? (
         <PhotoPager gym={gym} />
       ) : (
-        <GymCover photo={null} sport={gym.sports[0]} />
+        <GymCover photo={null} sport={gym.sports[0]} drawingScale={0.6} />
       )}
       <LinearGradient
         colors={[colors.scrim, colors.transparentScrim]}

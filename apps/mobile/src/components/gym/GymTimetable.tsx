@@ -6,7 +6,12 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
 import { countDaysBetween, DAYS_OF_WEEK, getNextDate } from "@/domain/calendar-date";
-import { findCurrentOrNextClass, getTimetableDay, getTimetableKind } from "@/domain/timetable";
+import {
+  findCurrentOrNextClass,
+  getTimetableDay,
+  getTimetableKind,
+  groupUpcomingClosures,
+} from "@/domain/timetable";
 import type { Gym, TimetableKind } from "@/types/api.generated";
 import { ClosureNotices } from "./ClosureNotices";
 import { RamadanNotice } from "./RamadanNotice";
@@ -27,11 +32,12 @@ export function GymTimetable({ gym, matchingClassSessionIds }: GymTimetableProps
   );
   // Null shows each weekday in the timetable that is in effect on its next date.
   const [selectedKind, setSelectedKind] = useState<TimetableKind | null>(null);
+  const closures = groupUpcomingClosures(gym, now.date);
 
   if (gym.classSessions.length === 0) {
     return (
       <Section title={t("gym.timetable.title")}>
-        <ClosureNotices closures={gym.closures} today={now.date} />
+        <ClosureNotices closures={[...closures.thisWeek, ...closures.later]} />
         <ListRow
           leading={<IconTile icon="calendar-outline" tone="neutral" />}
           title={t("gym.timetable.emptyTitle")}
@@ -55,7 +61,7 @@ export function GymTimetable({ gym, matchingClassSessionIds }: GymTimetableProps
           : t("gym.timetable.updatedToday")
       }
     >
-      <ClosureNotices closures={gym.closures} today={now.date} />
+      <ClosureNotices closures={closures.thisWeek} />
       <RamadanNotice
         schedule={gym}
         today={now.date}
@@ -71,6 +77,7 @@ export function GymTimetable({ gym, matchingClassSessionIds }: GymTimetableProps
         gym={gym}
         day={getTimetableDay(gym, now.date, dayOfWeek, selectedKind)}
       />
+      <ClosureNotices closures={closures.later} />
     </Section>
   );
 }

@@ -20,32 +20,43 @@ export function NextClassLine({ schedule, classSessionIds }: NextClassLineProps)
   const { now } = useCurrentTime();
   const occurrence = findCurrentOrNextClass(schedule, now, classSessionIds);
 
-  function describeOccurrence(): string {
-    if (!occurrence) {
-      const closure = findClosure(schedule, now.date);
-      return closure
-        ? t("gym.closedUntil", { date: formatDate(closure.endDate) })
-        : t("gym.noUpcomingClass");
-    }
-    const { title, startMin, endMin } = occurrence.classSession;
-    if (isLive(occurrence, now)) return t("gym.liveClass", { title, time: formatTime(endMin) });
-    const day = formatRelativeDate(occurrence.date, now.date);
-    return t("gym.nextClass", { title, day, time: formatTime(startMin) });
+  if (!occurrence) {
+    const closure = findClosure(schedule, now.date);
+    return (
+      <Row gap="sm">
+        <Icon name="time-outline" size={18} color="secondaryText" />
+        <Column fill>
+          <Text variant="caption" color="secondaryText">
+            {closure
+              ? t("gym.closedUntil", { date: formatDate(closure.endDate) })
+              : t("gym.noUpcomingClass")}
+          </Text>
+        </Column>
+      </Row>
+    );
   }
 
+  const { classSession, date } = occurrence;
+  const timeText = isLive(occurrence, now)
+    ? t("gym.liveClass", { time: formatTime(classSession.endMin) })
+    : t("gym.nextClass", {
+        day: formatRelativeDate(date, now.date),
+        time: formatTime(classSession.startMin),
+      });
   return (
     <Row gap="sm">
-      <Icon name="time-outline" size={16} color={occurrence ? "accent" : "secondaryText"} />
+      <Icon name="time-outline" size={18} color="accent" />
       <Column fill>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {describeOccurrence()}
+        <Text variant="caption" weight="medium" numberOfLines={1}>
+          {classSession.title}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {timeText}
         </Text>
       </Column>
-      {occurrence && (
-        <Text variant="caption" weight="semibold">
-          {formatPrice(occurrence.classSession)}
-        </Text>
-      )}
+      <Text variant="caption" weight="semibold">
+        {formatPrice(classSession)}
+      </Text>
     </Row>
   );
 }

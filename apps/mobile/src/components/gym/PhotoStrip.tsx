@@ -39,8 +39,8 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
 const useStyles = createThemedStyles((colors) => ({
   strip: { paddingHorizontal: PAGE_MARGIN },
   thumbnail: {
-    width: SIZE.button,
-    height: SIZE.button,
+    width: SIZE.compactButton,
+    height: SIZE.compactButton,
     overflow: "hidden",
     opacity: 0.55,
     borderRadius: 14,

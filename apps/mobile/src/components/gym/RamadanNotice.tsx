@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/ui/Notice";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { TimetableKindSelector } from "@/components/timetable/TimetableKindSelector";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
 import type { GymSchedule } from "@/domain/timetable";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { TimetableKind } from "@/types/api.generated";
@@ -26,20 +28,17 @@ export function RamadanNotice({
 
   const hasStarted = ramadanStartDate <= today;
   return (
-    <Notice
-      icon="moon"
-      title={t(hasStarted ? "gym.timetable.ramadanActive" : "gym.timetable.ramadanUpcoming")}
-      message={formatDateRange(ramadanStartDate, ramadanEndDate)}
-    >
-      <SegmentedControl
-        label={t("gym.timetable.title")}
-        options={[
-          { value: "regular", label: t("gym.timetable.kinds.regular") },
-          { value: "ramadan", label: t("gym.timetable.kinds.ramadan") },
-        ]}
-        value={visibleKind}
-        onChange={onSelectKind}
-      />
-    </Notice>
+    <Column gap="sm">
+      <Row gap="xs" wrap>
+        <Icon name="moon" size={14} color="accent" />
+        <Text variant="caption" weight="semibold" color="accent">
+          {t(hasStarted ? "gym.timetable.ramadanActive" : "gym.timetable.ramadanUpcoming")}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {formatDateRange(ramadanStartDate, ramadanEndDate)}
+        </Text>
+      </Row>
+      <TimetableKindSelector value={visibleKind} onChange={onSelectKind} />
+    </Column>
   );
 }

@@ -8,13 +8,14 @@ import {
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { MapHandle, MapMarker, MapViewProps } from "@/adapters/maps";
 import type { Coordinates } from "@/domain/coordinates";
 import { useBottomPadding } from "@/hooks/ui/use-bottom-padding";
 import { createClusterFinder } from "@/lib/gym-clusters";
 import { getEnclosingRegion, getNearbyRegion } from "@/lib/map-region";
 import { ColorSchemeContext } from "@/theme/color-scheme-context";
+import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import type { GymMarker } from "@/types/api.generated";
 import { SelectedGymCard } from "./SelectedGymCard";
@@ -28,6 +29,7 @@ interface GymMapProps {
 }
 
 export function GymMap({ MapView, gyms, position }: GymMapProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const mapRef = useRef<MapHandle>(null);
   const bottomInset = useBottomPadding() - SPACING.md;
@@ -83,12 +85,20 @@ export function GymMap({ MapView, gyms, position }: GymMapProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   frame: {
     flex: 1,
     overflow: "hidden",
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  card: { position: "absolute", start: SPACING.lg, end: SPACING.lg },
-});
+  card: {
+    position: "absolute",
+    start: SPACING.lg,
+    end: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -70,7 +70,12 @@ export function ClassSessionRow({
         <Column align="flex-end">
           {priceEgp !== null && <Text weight="semibold">{formatAmount(priceEgp)}</Text>}
           {priceEgp !== 0 && (
-            <Text variant="caption" color="secondaryText">
+            <Text
+              variant="caption"
+              color="secondaryText"
+              align="end"
+              style={priceEgp === null && styles.missingPrice}
+            >
               {priceEgp === null
                 ? t("formats.askForPrice")
                 : t(`formats.priceUnit.${classSession.priceUnit}`)}
@@ -91,5 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   liveRow: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  times: { minWidth: 66 },
+  times: { minWidth: 68 },
+  missingPrice: { maxWidth: 56 },
 }));

@@ -12,6 +12,8 @@ interface PillProps {
   isSelected: boolean;
   icon?: IconName;
   endIcon?: IconName;
+  /** Gives the chip a quarter of its group's width, so that a group of many forms a grid. */
+  isGridCell?: boolean;
 }
 
 interface ChipProps extends Omit<PillProps, "endIcon"> {
@@ -19,10 +21,11 @@ interface ChipProps extends Omit<PillProps, "endIcon"> {
   role?: "checkbox" | "radio";
 }
 
-export function Chip({ icon, role = "checkbox", ...props }: ChipProps): ReactNode {
+export function Chip({ icon, role = "checkbox", isGridCell, ...props }: ChipProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Selectable {...props} role={role} style={useStyles().touchTarget}>
-      <Pill label={props.label} isSelected={props.isSelected} icon={icon} />
+    <Selectable {...props} role={role} style={[styles.touchTarget, isGridCell && styles.gridCell]}>
+      <Pill label={props.label} isSelected={props.isSelected} icon={icon} isGridCell={isGridCell} />
     </Selectable>
   );
 }
@@ -54,11 +57,11 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
   return <View style={useStyles().group}>{children}</View>;
 }
 
-function Pill({ label, isSelected, icon, endIcon }: PillProps): ReactNode {
+function Pill({ label, isSelected, icon, endIcon, isGridCell }: PillProps): ReactNode {
   const styles = useStyles();
   const foreground = isSelected ? "onAccent" : "text";
   return (
-    <View style={[styles.pill, isSelected && styles.selectedPill]}>
+    <View style={[styles.pill, isSelected && styles.selectedPill, isGridCell && styles.gridPill]}>
       {icon && <Icon name={icon} size={16} color={foreground} />}
       <Text weight="medium" color={foreground}>
         {label}
@@ -80,5 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.input,
   },
+  gridCell: { minWidth: "23%" },
+  gridPill: { justifyContent: "center", paddingHorizontal: 6 },
   selectedPill: { backgroundColor: colors.accent },
 }));

@@ -24,13 +24,13 @@ describe("a card", () => {
   it("shows the running class", async () => {
     await renderExplore(buildGym({ classSessions: [buildClassSession({ title: "Pad work" })] }));
 
-    expect(screen.getByText("Pad work until 7:30 PM")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /Pad work.*until 7:30\sPM/ })).toBeOnTheScreen();
   });
 
   it("shows the class that matched instead of the running one", async () => {
     await renderExplore(buildGymMatchingOnTuesday());
 
-    expect(screen.getByText("Tomorrow 6:00 PM · Sparring")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /Sparring.*Tomorrow, 6:00\sPM/ })).toBeOnTheScreen();
   });
 
   it("opens the timetable on the day of the class that matched", async () => {

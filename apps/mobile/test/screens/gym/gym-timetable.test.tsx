@@ -70,3 +70,17 @@ it("says that a timetable confirmed on 1 January is 10 days old", async () => {
 
   expect(screen.getByText("Updated 10 days ago")).toBeOnTheScreen();
 });
+
+it("puts today's four finished classes behind a button", async () => {
+  const finishedClasses = [480, 540, 600, 660].map((startMin) =>
+    buildClassSession({ title: "Morning class", startMin, endMin: startMin + 60 }),
+  );
+  const { user } = await renderGymDetail(
+    buildGym({ classSessions: [...finishedClasses, buildClassSession()] }),
+  );
+  expect(screen.queryByText("Morning class")).toBeNull();
+
+  await user.press(screen.getByRole("button", { name: "Show earlier classes (4)" }));
+
+  expect(screen.getAllByText("Morning class")).toHaveLength(4);
+});
