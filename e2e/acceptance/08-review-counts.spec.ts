@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { test } from "../support/acceptance-test";
+import { openDashboard } from "../support/dashboard-steps";
 import { getStar, openScanner } from "../support/review-steps";
 
 const TEXT_OF_30_CHARACTERS = "Good pad work and a clean mat.";
@@ -23,6 +24,7 @@ test("a 4-star review updates the count, the average and the visits", async ({
   await expect(page.getByRole("img", { name: "Rated 4.5 out of 5", exact: true })).toBeVisible();
   await expect(page.getByText(TEXT_OF_30_CHARACTERS)).toBeVisible();
 
-  const { body } = await api.client.get(`/gyms/${gym.id}/statistics`, { token: owner.token });
-  expect(body.eventCounts.visit).toBe(1);
+  await app.openApp({ user: owner });
+  await openDashboard(page, gym.name);
+  await expect(page.getByRole("radio", { name: "Verified visits: 1," })).toBeVisible();
 });

@@ -23,7 +23,7 @@ export const ScheduledClassCard = memo(function ScheduledClassCard({
 }: ScheduledClassProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDetails, formatPrice } = useFormatters();
+  const { formatDetails } = useFormatters();
   const { id, gym } = scheduledClass;
   const [areaName] = useAreaNames(gym);
 
@@ -49,7 +49,6 @@ export const ScheduledClassCard = memo(function ScheduledClassCard({
               <Tag label={t(`common.levels.${scheduledClass.level}`)} />
               {scheduledClass.isWomenOnly && <Tag label={t("common.womenOnly")} />}
               {scheduledClass.isForKids && <Tag label={t("common.forKids")} />}
-              {scheduledClass.priceEgp !== null && <Tag label={formatPrice(scheduledClass)} />}
             </TagGroup>
           </Column>
         </Row>
@@ -59,11 +58,10 @@ export const ScheduledClassCard = memo(function ScheduledClassCard({
   );
 });
 
-function ClassTiming({
-  scheduledClass: { date, startMin, endMin },
-}: ScheduledClassProps): ReactNode {
+function ClassTiming({ scheduledClass }: ScheduledClassProps): ReactNode {
+  const { date, startMin, endMin, priceEgp } = scheduledClass;
   const { t } = useTranslation();
-  const { formatDuration, formatTimeRange } = useFormatters();
+  const { formatDetails, formatDuration, formatPrice, formatTimeRange } = useFormatters();
   const { now } = useCurrentTime();
   const minutesUntilStart = countMinutesUntil(date, startMin, now);
   const hasStarted = minutesUntilStart <= 0;
@@ -73,7 +71,10 @@ function ClassTiming({
       {hasStarted && <ProgressBar fraction={-minutesUntilStart / (endMin - startMin)} />}
       <Row gap="sm" justify="space-between" wrap>
         <Text variant="caption" color="secondaryText">
-          {formatTimeRange(startMin, endMin)}
+          {formatDetails([
+            formatTimeRange(startMin, endMin),
+            priceEgp !== null && formatPrice(scheduledClass),
+          ])}
         </Text>
         <Text variant="caption" weight="semibold" color="accent">
           {hasStarted

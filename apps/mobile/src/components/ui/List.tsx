@@ -39,7 +39,7 @@ export function List<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom }}
     />
   );
 }

@@ -34,7 +34,7 @@ export function useNowSections(): NowQuery {
     ...flattenPages(runningQuery.data),
     ...upcomingClasses,
   ]);
-  const isLoaded = coversTime(runningQuery, now) && coversTime(upcomingQuery, now);
+  const isLoaded = runningQuery.data !== undefined && upcomingQuery.data !== undefined;
   const sections = getNowSections(scheduledClasses, now);
 
   const lastUpcomingClass = upcomingClasses[upcomingClasses.length - 1];
@@ -46,6 +46,8 @@ export function useNowSections(): NowQuery {
   const hasRunOutOfClasses =
     sections.running.length === 0 &&
     (runningQuery.hasNextPage || (hasMoreStartingSoon && sections.startingSoon.length === 0));
+  const isOutdated =
+    hasRunOutOfClasses || hasWindowEnded(runningQuery, now) || hasWindowEnded(upcomingQuery, now);
 
   const { refetch: refetchRunning } = runningQuery;
   const { refetch: refetchUpcoming } = upcomingQuery;
@@ -55,11 +57,11 @@ export function useNowSections(): NowQuery {
   }, [refetchRunning, refetchUpcoming]);
 
   useEffect(() => {
-    if (hasRunOutOfClasses) void refetch();
-  }, [hasRunOutOfClasses, refetch]);
+    if (isOutdated) void refetch();
+  }, [isOutdated, refetch]);
 
   return {
-    data: isLoaded && !hasRunOutOfClasses ? sections : undefined,
+    data: isLoaded && !isOutdated ? sections : undefined,
     error: runningQuery.error ?? upcomingQuery.error,
     refetch,
     incompleteQueries: {
@@ -69,10 +71,10 @@ export function useNowSections(): NowQuery {
   };
 }
 
-function coversTime(query: ScheduledClassesQuery, now: CairoTime): boolean {
+function hasWindowEnded(query: ScheduledClassesQuery, now: CairoTime): boolean {
   const windowStart = query.data?.pages[0]?.windowStart;
   if (!windowStart) return false;
   return (
-    countMinutesUntil(windowStart.date, windowStart.minuteOfDay + UPCOMING_WINDOW_MIN, now) > 0
+    countMinutesUntil(windowStart.date, windowStart.minuteOfDay + UPCOMING_WINDOW_MIN, now) <= 0
   );
 }

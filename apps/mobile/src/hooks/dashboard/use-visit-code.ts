@@ -1,0 +1,36 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useApi } from "@/context/api-context";
+import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
+import { queryKeys } from "@/lib/query-keys";
+import { fetchVisitCode, regenerateVisitCode } from "@/services/dashboard-service";
+import type { VisitCode } from "@/types/api.generated";
+
+export function useVisitCode(gymId: string): UseQueryResult<VisitCode> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.account.visitCode(gymId),
+    queryFn: () => fetchVisitCode(api, gymId),
+    enabled: useIsSignedIn(),
+    // A cached code may have been regenerated on another phone, and must not be printed.
+    gcTime: 0,
+    staleTime: 0,
+  });
+}
+
+export function useRegenerateVisitCode(gymId: string): UseMutationResult<VisitCode, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const queryKey = queryKeys.account.visitCode(gymId);
+  return useMutation({
+    mutationFn: () => regenerateVisitCode(api, gymId),
+    onSuccess: (visitCode) => queryClient.setQueryData(queryKey, visitCode),
+    // The server may have replaced the code although its response was lost.
+    onError: () => void queryClient.resetQueries({ queryKey }),
+  });
+}
