@@ -137,7 +137,7 @@ export function updateReview(
 }
 
 /** Deletes the review with its coach ratings. Its visit stays used, so the 30-day limit holds. */
-async function removeReview(transaction: Transaction, review: ReviewRow): Promise<void> {
+export async function removeReview(transaction: Transaction, review: ReviewRow): Promise<void> {
   await transaction.select().from(gyms).where(eq(gyms.id, review.gymId)).for("no key update");
   const coachIds = await lockRatableCoaches(transaction, review);
   await transaction.delete(reviews).where(eq(reviews.id, review.id));

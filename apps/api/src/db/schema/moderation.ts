@@ -38,6 +38,8 @@ export const reports = pgTable(
     targetId: uuid().notNull(),
     reason: reportReasonEnum().notNull(),
     details: text(),
+    /** Detects a later edit. A copy of the content would outlive its author's account. */
+    contentHash: text(),
     /** Null while the report is in the moderators' queue. */
     resolvedAt: timestamp(WITH_TIME_ZONE),
     ...createdAtColumn,
@@ -53,6 +55,8 @@ export const reports = pgTable(
     checkLength("reports_details_length", table.details, TEXT_LENGTHS.reportDetails),
   ],
 );
+
+export type ReportRow = typeof reports.$inferSelect;
 
 /** Unblocking takes `id`, so that the blocker never learns `blockedUserId`. */
 export const blocks = pgTable(
@@ -85,7 +89,7 @@ export const moderationActions = pgTable(
     /** Set for an action on content. */
     targetType: reportTargetTypeEnum(),
     targetId: uuid(),
-    /** Set for an action on an account. */
+    /** The account that was banned or unbanned, or the author of the content. */
     targetUserId: uuid().references(() => users.id, { onDelete: "set null" }),
     reason: text(),
     ...createdAtColumn,
