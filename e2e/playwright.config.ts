@@ -16,7 +16,7 @@ function findChromium() {
 }
 
 export default defineConfig({
-  testDir: "acceptance",
+  testMatch: ["acceptance/*.spec.ts", "flows/*.spec.ts"],
   globalSetup: "./support/global-setup.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

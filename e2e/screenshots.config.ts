@@ -5,7 +5,7 @@ import type { Preferences } from "./support/app-driver";
 const NARROW_VIEWPORT = { width: 320, height: 690 };
 
 export default defineConfig<Preferences>(acceptanceConfig, {
-  testDir: "screenshots",
+  testMatch: "screenshots/*.spec.ts",
   use: {
     timezoneId: "Africa/Cairo",
     deviceScaleFactor: 2,
