@@ -1,5 +1,4 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
-import { compress } from "hono/compress";
 import { etag } from "hono/etag";
 import type { ServerDependencies } from "./dependencies.js";
 import { createNotFoundError, createValidationError } from "./lib/api-error.js";
@@ -9,6 +8,7 @@ import { limitTextBody } from "./middlewares/body-limit.js";
 import { setCacheControl } from "./middlewares/cache-control.js";
 import { handleError } from "./middlewares/error-handler.js";
 import { logRequest } from "./middlewares/request-log.js";
+import { encodeTextResponse } from "./middlewares/text-response.js";
 import { registerApiRoutes } from "./routes/api.routes.js";
 
 export function createApp(dependencies: ServerDependencies): App {
@@ -26,7 +26,7 @@ export function createApp(dependencies: ServerDependencies): App {
     return next();
   });
   app.use(logRequest, setCacheControl, limitTextBody);
-  app.get("*", compress(), etag());
+  app.get("*", etag(), encodeTextResponse);
   app.onError(handleError);
   app.notFound((context) => handleError(createNotFoundError("route"), context));
 

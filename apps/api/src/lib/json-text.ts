@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import type { Context, TypedResponse } from "hono";
 
 /** The serialized JSON of a `Value`. The property exists only for the type checker. */
@@ -9,11 +8,8 @@ export function sendJsonText<Value>(
   context: Context,
   json: JsonText<Value>,
 ): Response & TypedResponse<Value, 200, "json"> {
-  const bytes = Buffer.from(json);
-  const response = context.newResponse(bytes, 200, {
-    "Content-Type": "application/json",
-    // The `etag` middleware would compute the same value, but from a slow copy of the body stream.
-    ETag: `"${hash("sha1", bytes)}"`,
-  });
+  // `Response` encodes a long string several times slower than `Buffer` does.
+  const body = Buffer.from(json);
+  const response = context.newResponse(body, 200, { "Content-Type": "application/json" });
   return response as Response & TypedResponse<Value, 200, "json">;
 }
