@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import type { MenuAction } from "@/components/ui/MenuButton";
+import { useOpenReport, type ReportSubject } from "@/context/report-context";
+
+const ICONS = {
+  gym: "flag-outline",
+  coach: "flag-outline",
+  review: "flag-outline",
+  photo: "image-outline",
+  reply: "chatbubble-outline",
+  reviewer: "person-outline",
+} as const;
+
+type BuildReportAction = (kind: ReportSubject["kind"], targetId: string) => MenuAction;
+
+export function useReportActionBuilder(): BuildReportAction {
+  const { t } = useTranslation();
+  const openReport = useOpenReport();
+  return (kind, targetId) => ({
+    icon: ICONS[kind],
+    label: t(`moderation.report.actions.${kind}`),
+    onPress: () => openReport({ kind, targetId }),
+  });
+}
