@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { use, useMemo, type ReactNode } from "react";
 import { AccountGateProvider } from "@/components/auth/AccountGateProvider";
+import { ReportProvider } from "@/components/moderation/ReportProvider";
 import { useDependencies } from "@/context/dependencies-context";
 import { useNetworkMonitor } from "@/hooks/network/use-network-monitor";
 import { ColorSchemeContext } from "@/theme/color-scheme-context";
@@ -19,7 +20,9 @@ export function Navigation(): ReactNode {
       <AccountGateProvider>
         {/* Sheets render here, so their content can read every provider above. */}
         <BottomSheetModalProvider>
-          <RootNavigator />
+          <ReportProvider>
+            <RootNavigator />
+          </ReportProvider>
         </BottomSheetModalProvider>
       </AccountGateProvider>
     </NavigationContainer>

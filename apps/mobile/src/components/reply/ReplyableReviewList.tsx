@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ReviewMenu } from "@/components/moderation/ReviewMenu";
 import { ReviewCard } from "@/components/review/ReviewCard";
 import { PagedList } from "@/components/ui/PagedList";
 import { Sheet } from "@/components/ui/Sheet";
@@ -30,6 +31,7 @@ export function ReplyableReviewList({ author, ...listProps }: ReplyableReviewLis
       <ReviewCard
         review={review}
         subtitle={"gym" in review ? review.gym.name : undefined}
+        menu={<ReviewMenu review={{ ...review, reply: null }} />}
         replyTitle={t("dashboard.reply.label")}
       >
         <ReplyActions
