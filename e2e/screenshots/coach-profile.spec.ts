@@ -137,6 +137,7 @@ test("A gym's coaches", async ({ api, page, t, signInAs, capture }) => {
     t("coachProfile.options", { name: LONG_NAME }),
     t("coachProfile.team.rename"),
   );
+  await waitForText(page, t("coachProfile.nameForm.hint"));
   await page.getByRole("textbox").fill("Karim Adel");
   await pressButtons(page, t("common.save"));
   await waitForText(page, t("coachProfile.errors.coach_name_taken"));
@@ -148,16 +149,28 @@ test("Answering a claim", async ({ api, page, t, signInAs, capture }) => {
   const claimedCoach = await api.createCoach({ gymId, name: "كابتن عمر" });
   const coachId = getSeedId("coach", "Omar El Shazly");
   await api.linkCoach({ gymId, coachId, claimedCoachId: claimedCoach.id });
+  await api.linkCoach({
+    gymId,
+    coachId: getSeedId("coach", "Ziad Hamdy"),
+    claimedCoachId: claimedCoach.id,
+    status: "invited",
+  });
   await api.createClassSession({ gymId, coachId, title: "Clinch work" });
   await api.createClassSession({ gymId, coachId: claimedCoach.id, title: "Pads", startMin: 1110 });
   await signInAs("owner");
   await openGymCoaches(page, t);
 
-  await pressButtons(page, t("coachProfile.answer.acceptLabel", { name: "Omar El Shazly" }));
+  await pressButtons(page, t("coachProfile.answer.acceptLabel", { name: "Ziad Hamdy" }));
   await waitForText(page, t("coachProfile.answer.merge"));
   await capture("gym-coaches-merge");
 
-  await pressButtons(page, t("coachProfile.answer.merge"));
+  await pressButtons(page, t("common.close"));
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await pressButtons(
+    page,
+    t("coachProfile.answer.acceptLabel", { name: "Omar El Shazly" }),
+    t("coachProfile.answer.merge"),
+  );
   await page.getByText("Clinch work").filter({ visible: true }).scrollIntoViewIfNeeded();
   await capture("gym-coaches-merge-refused");
 });

@@ -6,6 +6,7 @@ import { setUpTestApp } from "../support/set-up-test-app.js";
 const testApp = await setUpTestApp();
 const {
   client,
+  createUser,
   createGym,
   createCoach,
   createClassSession,
@@ -202,6 +203,20 @@ describe("a merge under concurrent requests", () => {
     });
 
     expect(coachIds).not.toContain(null);
+  });
+
+  it("counts no deleted rating in 10 races with the review's deletion", async () => {
+    const ratingCounts = await runConcurrently(10, async () => {
+      const { gymId, coach, claimedCoachId, acceptClaim } = await createClaim();
+      const { id: userId, token } = await createUser();
+      const review = await createReview({ gymId, userId });
+      await createCoachRating({ reviewId: review.id, coachId: claimedCoachId });
+
+      await Promise.all([acceptClaim(), client.delete(`/reviews/${review.id}`, { token })]);
+      return (await getCoachProfile(coach)).ratingCount;
+    });
+
+    expect(ratingCounts).toEqual(Array(10).fill(0));
   });
 
   it("counts every rating when 8 gyms merge into one profile at once", async () => {

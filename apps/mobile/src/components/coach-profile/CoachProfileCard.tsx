@@ -24,7 +24,7 @@ export function CoachProfileCard({ profile }: { profile: CoachProfile }): ReactN
           </Text>
           {profile.experienceYears > 0 && (
             <Text variant="caption" color="secondaryText">
-              {t("coachProfile.experience", { count: profile.experienceYears })}
+              {t("coach.experience", { count: profile.experienceYears })}
             </Text>
           )}
           <RatingLabel ratingAvg={profile.ratingAvg} ratingCount={profile.ratingCount} />

@@ -55,8 +55,7 @@ export function InvitationCard({ gymId, coach }: { gymId: string; coach: GymCoac
         title={name}
         subtitle={formatDetails([
           formatList(coach.sports.map((sport) => t(`common.sports.${sport}`))),
-          coach.experienceYears > 0 &&
-            t("coachProfile.experience", { count: coach.experienceYears }),
+          coach.experienceYears > 0 && t("coach.experience", { count: coach.experienceYears }),
         ])}
         onPress={() => navigation.navigate("CoachDetail", { coachId: coach.id })}
       />

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { QueryView } from "@/components/ui/QueryView";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetLayout } from "@/components/ui/SheetLayout";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
@@ -60,7 +60,7 @@ function InvitationForm({ gym, purpose, onClose, onSent }: InvitationSheetProps)
 
   return (
     <SheetLayout title={gym.name}>
-      <QueryView query={coachesQuery} skeleton={<RowsSkeleton rowCount={2} />}>
+      <OwnerQueryView query={coachesQuery} skeleton={<RowsSkeleton rowCount={2} />}>
         {(coaches) =>
           purpose === "claim" && coaches.length === 0 ? (
             <Notice
@@ -88,7 +88,7 @@ function InvitationForm({ gym, purpose, onClose, onSent }: InvitationSheetProps)
             </>
           )
         }
-      </QueryView>
+      </OwnerQueryView>
     </SheetLayout>
   );
 }

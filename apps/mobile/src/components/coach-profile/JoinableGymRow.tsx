@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { GymRow } from "@/components/gym/GymRow";
 import type { Gym, LinkedGym } from "@/types/api.generated";
-import { GymRow } from "./GymRow";
 import { LinkStatus } from "./LinkStatus";
 
 /** A public gym, or a listing of the user. */

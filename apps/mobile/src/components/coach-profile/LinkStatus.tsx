@@ -19,9 +19,6 @@ export function LinkStatus({ gym }: { gym: LinkedGym }): ReactNode {
           tone={STATUS_TONES[gym.status]}
           label={t(`coachProfile.gyms.statuses.${gym.status}`)}
         />
-        {gym.classCount > 0 && (
-          <Tag label={t("coachProfile.classCount", { count: gym.classCount })} />
-        )}
         {!gym.isPublic && <Tag icon="eye-off-outline" label={t("coachProfile.gyms.notPublic")} />}
       </TagGroup>
       {gym.claimedCoach && (

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { GymRow } from "@/components/gym/GymRow";
 import { hasOpenInvitation } from "@/domain/coach-links";
 import { useLeaveGym, useWithdrawInvitation } from "@/hooks/coach-profile/use-coach-invitations";
 import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import type { LinkedGym } from "@/types/api.generated";
-import { GymRow } from "./GymRow";
 import { InvitationSheet } from "./InvitationSheet";
 import { LinkMenu } from "./LinkMenu";
 import { LinkStatus } from "./LinkStatus";

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { AddCoachSheet } from "@/components/coach-profile/AddCoachSheet";
 import { GymCoachSections } from "@/components/coach-profile/GymCoachSections";
 import { OwnerJoinRow } from "@/components/coach-profile/OwnerJoinRow";
+import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
-import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -25,14 +25,14 @@ export function GymCoachesScreen({ route }: ScreenProps<"GymCoaches">): ReactNod
     <Screen>
       <ScreenHeader title={t("coachProfile.team.title")} subtitle={listing?.name} />
       <ScrollContent onRefresh={coachesQuery.refetch}>
-        <QueryView query={coachesQuery} skeleton={<RowsSkeleton />}>
+        <OwnerQueryView query={coachesQuery} skeleton={<RowsSkeleton />}>
           {(coaches) => (
             <>
               <GymCoachSections gymId={gymId} coaches={coaches} />
               {listing && <OwnerJoinRow gym={listing} />}
             </>
           )}
-        </QueryView>
+        </OwnerQueryView>
       </ScrollContent>
       {coachesQuery.data && (
         <Footer>

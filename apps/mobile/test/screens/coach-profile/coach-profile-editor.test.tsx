@@ -133,6 +133,19 @@ it("asks before closing when only the photo has changed", async () => {
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
 
+it("restores the typed bio after the system ended the app", async () => {
+  const { storage } = await renderEditor();
+  fillField(BIO_LABEL, "National champion.");
+  const storedDraft = await storage.getItem(STORAGE_KEYS.coachProfileDraft);
+  screen.unmount();
+  // A process that is ended runs no cleanup, so its draft stays in storage.
+  await storage.setItem(STORAGE_KEYS.coachProfileDraft, String(storedDraft));
+
+  await renderEditor(buildCoachProfile(), { storage });
+
+  expect(await screen.findByDisplayValue("National champion.")).toBeOnTheScreen();
+});
+
 it("removes the draft when the changes are discarded", async () => {
   const { user, storage } = await renderEditor();
   fillField(BIO_LABEL, "National champion.");
