@@ -16,6 +16,9 @@ import { SignInStepLayout } from "./SignInStepLayout";
 import { SignInErrorNotice, SignInSubmitButton } from "./SignInSubmitButton";
 import { TextLink } from "./TextLink";
 
+/** The errors after which the same code cannot succeed. */
+const CODE_REJECTIONS = ["code_incorrect", "code_expired", "account_banned"];
+
 interface CodeStepProps {
   sentCode: SentCode;
   onChangeEmail: () => void;
@@ -23,7 +26,7 @@ interface CodeStepProps {
 }
 
 function isCodeRejection(error: Error | null): boolean {
-  return hasErrorCode(error, "code_incorrect") || hasErrorCode(error, "code_expired");
+  return CODE_REJECTIONS.some((errorCode) => hasErrorCode(error, errorCode));
 }
 
 export function CodeStep({ sentCode, onChangeEmail, onSignedIn }: CodeStepProps): ReactNode {
