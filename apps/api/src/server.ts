@@ -19,6 +19,10 @@ function scheduleCleanup(dependencies: ServerDependencies): NodeJS.Timeout {
 
 /** Refuses new connections and waits up to `SHUTDOWN_TIMEOUT_MS` for requests in progress. */
 async function closeServer(server: Server): Promise<void> {
+  // A proxy would otherwise keep sending requests over its open connections until the timeout.
+  server.prependListener("request", (_request, response) =>
+    response.setHeader("Connection", "close"),
+  );
   const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(server.close(), "close");
   clearTimeout(timeout);
