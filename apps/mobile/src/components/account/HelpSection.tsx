@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SupportRow } from "@/components/moderation/SupportRow";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -16,6 +17,7 @@ export function HelpSection(): ReactNode {
   const openLegalPage = useOpenLegalPage();
   return (
     <Section variant="quiet" title={t("account.sections.about")}>
+      <SupportRow />
       {LEGAL_PAGES.map((page) => (
         <ListRow
           key={page}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { ReportGymLink } from "@/components/moderation/ReportGymLink";
 import { Section } from "@/components/ui/Section";
 import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
@@ -59,6 +60,7 @@ export function GymDetailContent({
           )}
           <GymCoachList coaches={gym.coaches} />
           <GymReviewSection gym={gym} />
+          <ReportGymLink gymId={gym.id} />
         </Column>
       </ScrollView>
       <GymContactFooter gym={gym} />

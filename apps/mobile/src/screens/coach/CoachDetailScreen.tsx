@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { CoachContactFooter } from "@/components/coach/CoachContactFooter";
 import { CoachOverview, CoachOverviewSkeleton } from "@/components/coach/CoachOverview";
 import { CoachReviewCard } from "@/components/coach/CoachReviewCard";
+import { CoachMenu } from "@/components/moderation/CoachMenu";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { PagedList } from "@/components/ui/PagedList";
@@ -34,7 +35,9 @@ export function CoachDetailScreen({ route }: ScreenProps<"CoachDetail">): ReactN
   }
   return (
     <Screen>
-      <ScreenHeader title={t("coach.title")} />
+      <ScreenHeader title={t("coach.title")}>
+        <CoachMenu coach={coach} />
+      </ScreenHeader>
       <PagedList
         query={reviewsQuery}
         renderItem={renderReview}
