@@ -40,9 +40,11 @@ export function GymDetailContent({
     <Column fill>
       <GymDetailHeader gym={gym} isOverPhoto={isHeaderOverPhoto} />
       <ScrollView
-        onScroll={({ nativeEvent }) =>
-          setIsHeaderOverPhoto(nativeEvent.contentOffset.y < OPAQUE_HEADER_OFFSET)
-        }
+        onScroll={({ nativeEvent }) => {
+          // A screen that another one covers can report a height and an offset of 0.
+          if (nativeEvent.layoutMeasurement.height === 0) return;
+          setIsHeaderOverPhoto(nativeEvent.contentOffset.y < OPAQUE_HEADER_OFFSET);
+        }}
         scrollEventThrottle={16}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
