@@ -1,7 +1,14 @@
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
-import type { ErrorBody, Governorate, GymPage, Health, TimeZone } from "@/types/api.generated";
+import type {
+  ErrorBody,
+  Governorate,
+  GymPage,
+  Health,
+  SupportContact,
+  TimeZone,
+} from "@/types/api.generated";
 import { GOVERNORATES } from "../../apps/api/src/domain/governorates";
 import { GYMS, REVIEWS } from "./fixtures";
 import {
@@ -31,6 +38,9 @@ export const fakeServerApp = new Hono()
   .use(cors())
   .get("/health", (context) => context.json({ status: "ok" } satisfies Health))
   .get("/time-zone", (context) => context.json(TIME_ZONE))
+  .get("/support-contact", (context) =>
+    context.json({ email: "support@gawla.test" } satisfies SupportContact),
+  )
   .get("/governorates", (context) => context.json(createPage<Governorate>([...GOVERNORATES])))
   .get("/gyms", (context) =>
     context.json({ ...createPage(GYM_LIST_ITEMS), totalCount: GYMS.length } satisfies GymPage),
