@@ -80,6 +80,7 @@ export const gymSummarySchema = z
   .object({
     id: idSchema,
     name: z.string(),
+    sports: z.array(sportSchema),
     governorate: z.string(),
     district: z.string(),
     photo: nullablePhotoSchema,
@@ -93,7 +94,7 @@ const gymListItemSchema = z
     ...gymSchema.shape,
     matchingClassSessionIds: z
       .array(idSchema)
-      .openapi({ description: "Soonest date first; empty without class filters." }),
+      .openapi({ description: "Soonest date first; empty without a sport or class filter." }),
     distanceM: z.int().nullable().openapi({ description: "Null without `lat` and `lng`." }),
   })
   .openapi("GymListItem");

@@ -48,7 +48,8 @@ function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
     order by ${classSessionDate}, ${classSessions.startMin}, ${classSessions.id})`;
   return {
     ...buildGymFields(GYM_JSON_PLACEHOLDERS),
-    matchingClassSessionIds: variant.hasClassFilter ? matchingIds : sql`'[]'::json`,
+    matchingClassSessionIds:
+      variant.hasClassFilter || variant.hasSport ? matchingIds : sql`'[]'::json`,
     distanceM: variant.order === "distance" ? distanceM : sql`null`,
   };
 }

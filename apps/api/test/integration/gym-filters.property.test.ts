@@ -114,7 +114,7 @@ function getExpectedMatches(gyms: Gym[], filters: GymFilters, today: string) {
     const ids = dates.flatMap((date) => getMatchingIdsOnDate(gym, filters, date));
     const hasSport = !sport || sport.some((value) => gym.sports.includes(value));
     if (hasClassFilter && ids.length > 0) matches.set(gym.id, ids);
-    if (!hasClassFilter && hasSport) matches.set(gym.id, []);
+    if (!hasClassFilter && hasSport) matches.set(gym.id, sport ? ids : []);
   }
   return matches;
 }

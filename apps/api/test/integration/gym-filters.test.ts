@@ -26,6 +26,16 @@ describe("gym filters", () => {
     expect(await listGyms({ sport: ["mma", "wrestling"] })).toHaveLength(1);
   });
 
+  it("names the MMA class as matching when MMA is the only filter", async () => {
+    const { id: gymId } = await createGym({ sports: ["boxing", "mma"] });
+    await createClassSession({ gymId, sport: "boxing" });
+    const mmaClass = await createClassSession({ gymId, sport: "mma" });
+
+    expect(await listGyms({ sport: "mma" })).toMatchObject([
+      { matchingClassSessionIds: [mmaClass.id] },
+    ]);
+  });
+
   it("treats isWomenOnly=false as no filter", async () => {
     await createGym();
 

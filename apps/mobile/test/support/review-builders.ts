@@ -1,15 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { Gym, GymSummary, OwnReview, Visit } from "@/types/api.generated";
 
-function summarizeGym({
+export function summarizeGym({
   id,
   name,
+  sports,
   governorate,
   district,
   ratingAvg,
   ratingCount,
 }: Gym): GymSummary {
-  return { id, name, governorate, district, ratingAvg, ratingCount, photo: null };
+  return { id, name, sports, governorate, district, ratingAvg, ratingCount, photo: null };
 }
 
 /** An unused visit, verified at the fake clock's default time. */

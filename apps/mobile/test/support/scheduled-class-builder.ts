@@ -1,13 +1,13 @@
 import type { ScheduledClass } from "@/types/api.generated";
 import { buildClassSession, buildGym } from "./gym-builders";
+import { summarizeGym } from "./review-builders";
 
 export function buildScheduledClass(overrides: Partial<ScheduledClass> = {}): ScheduledClass {
-  const { id, name, governorate, district, ratingAvg, ratingCount } = buildGym();
   return {
     ...buildClassSession(),
     date: "2027-01-11",
     coachName: null,
-    gym: { id, name, governorate, district, ratingAvg, ratingCount, photo: null },
+    gym: summarizeGym(buildGym()),
     ...overrides,
   };
 }

@@ -59,6 +59,7 @@ export function buildGymSummaryFields(publicBaseUrl: TextParameter): JsonFields<
   return {
     id: gyms.id,
     name: gyms.name,
+    sports: gyms.sports,
     governorate: gyms.governorate,
     district: gyms.district,
     photo: buildJsonObject(
