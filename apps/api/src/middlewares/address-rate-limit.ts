@@ -12,10 +12,17 @@ function getClientAddress(context: Context<AppEnv>): string {
   return nearestFirst[trustedProxyCount]?.trim() ?? peerAddress;
 }
 
+export function consumeAddressRateLimit(
+  context: Context<AppEnv>,
+  policy: RateLimitPolicy,
+): Promise<void> {
+  return consumeRateLimit(context.var.dependencies, policy, getClientAddress(context));
+}
+
 /** For routes without an account. Keep `policy` generous: carriers put many users on one address. */
 export function limitByAddress(policy: RateLimitPolicy): MiddlewareHandler<AppEnv> {
   return async (context, next) => {
-    await consumeRateLimit(context.var.dependencies, policy, getClientAddress(context));
+    await consumeAddressRateLimit(context, policy);
     await next();
   };
 }

@@ -3,6 +3,7 @@ import { registerAccountAreaRoutes } from "./account-area.routes.js";
 import { registerDirectoryAreaRoutes } from "./directory-area.routes.js";
 import { registerHealthRoutes } from "./health.routes.js";
 import { registerListingAreaRoutes } from "./listing-area.routes.js";
+import { registerPageRoutes } from "./page.routes.js";
 import { registerReviewAreaRoutes } from "./review-area.routes.js";
 
 export function buildOpenApiDocument(app: App): object {
@@ -22,6 +23,7 @@ export function registerApiRoutes(app: App): void {
   registerAccountAreaRoutes(app);
   registerListingAreaRoutes(app);
   registerReviewAreaRoutes(app);
+  registerPageRoutes(app);
 
   // `app.doc31` would rebuild the document, and block the event loop, on every request.
   let document: object | undefined;

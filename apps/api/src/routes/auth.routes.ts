@@ -18,13 +18,14 @@ import {
   codeVerificationSchema,
   signInResultSchema,
 } from "../schemas/auth.schema.js";
+import { CODE_REQUEST_POLICY, CODE_VERIFICATION_POLICY } from "../services/email-code.service.js";
 
 export const requestCodeRoute = createRoute({
   method: "post",
   path: "/auth/request-code",
   operationId: "requestCode",
   summary: "Email a six-digit sign-in code",
-  middleware: limitByAddress({ name: "request-code", maxRequestCount: 300, windowSeconds: 600 }),
+  middleware: limitByAddress(CODE_REQUEST_POLICY),
   request: { body: describeJsonBody(codeRequestSchema) },
   responses: {
     204: { description: "The code was sent, whether or not the address has an account." },
@@ -41,7 +42,7 @@ export const verifyCodeRoute = createRoute({
   path: "/auth/verify-code",
   operationId: "verifyCode",
   summary: "Exchange a sign-in code for a token, accepting the terms",
-  middleware: limitByAddress({ name: "verify-code", maxRequestCount: 600, windowSeconds: 600 }),
+  middleware: limitByAddress(CODE_VERIFICATION_POLICY),
   request: { body: describeJsonBody(codeVerificationSchema) },
   responses: {
     200: describeJsonResponse(signInResultSchema, "A token for 90 days, and its user."),

@@ -8,6 +8,7 @@ import type { ServerDependencies } from "../dependencies.js";
 import { getCodeEmailContent } from "../emails/code-email.js";
 import { buildEmail, type EmailRecipient } from "../emails/email-layout.js";
 import { ApiError, createRateLimitError } from "../lib/api-error.js";
+import type { RateLimitPolicy } from "./rate-limit.service.js";
 
 const CODE_DIGIT_COUNT = 6;
 const CODE_LIFETIME_MINUTES = 10;
@@ -17,6 +18,18 @@ const CODE_LIMITS = [
   { maxCodeCount: 20, windowSeconds: secondsInDay },
   { maxCodeCount: 5, windowSeconds: secondsInHour },
 ];
+
+// The limits per IP address, which the sign-in routes and the deletion page share.
+export const CODE_REQUEST_POLICY: RateLimitPolicy = {
+  name: "request-code",
+  maxRequestCount: 300,
+  windowSeconds: 600,
+};
+export const CODE_VERIFICATION_POLICY: RateLimitPolicy = {
+  name: "verify-code",
+  maxRequestCount: 600,
+  windowSeconds: 600,
+};
 
 type CodeRow = typeof signInCodes.$inferSelect;
 type CodeRequest = EmailRecipient & { purpose: CodePurpose };

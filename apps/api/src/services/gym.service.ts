@@ -30,19 +30,31 @@ const getGymStatement = definePreparedStatement((database) =>
     .where(and(eq(gyms.id, sql.placeholder("gymId")), isGymPublic)),
 );
 
+async function findPublicGymJson(
+  dependencies: ServerDependencies,
+  gymId: string,
+): Promise<JsonText<Gym> | undefined> {
+  const values = { gymId, ...getGymJsonValues(dependencies) };
+  const [row] = await getGymStatement(dependencies.database).execute(values);
+  return row?.json;
+}
+
 /** Throws a 404 unless the gym is public. */
 export async function getPublicGymJson(
   dependencies: ServerDependencies,
   gymId: string,
 ): Promise<JsonText<Gym>> {
-  const values = { gymId, ...getGymJsonValues(dependencies) };
-  const [row] = await getGymStatement(dependencies.database).execute(values);
-  if (!row) throw createNotFoundError("gym");
-  return row.json;
+  const json = await findPublicGymJson(dependencies, gymId);
+  if (!json) throw createNotFoundError("gym");
+  return json;
 }
 
-export async function getPublicGym(dependencies: ServerDependencies, gymId: string): Promise<Gym> {
-  return JSON.parse(await getPublicGymJson(dependencies, gymId));
+export async function findPublicGym(
+  dependencies: ServerDependencies,
+  gymId: string,
+): Promise<Gym | undefined> {
+  const json = await findPublicGymJson(dependencies, gymId);
+  return json && JSON.parse(json);
 }
 
 /** Returns the gyms in the order of `gymIds`, without those that are not public. */
