@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -27,6 +28,7 @@ interface GymFormProps {
 
 export function GymForm({ listing, saveGym, onSaved }: GymFormProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(createGymSchema(t)),
     defaultValues: getGymFormValues(listing),
@@ -35,6 +37,8 @@ export function GymForm({ listing, saveGym, onSaved }: GymFormProps): ReactNode 
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const { submitForm, isSubmitting, formError } = useFormSubmission(form, async (input) => {
     const savedListing = await saveGym(input);
+    // During a slow save the owner may have moved on to another screen, which must stay open.
+    if (!navigation.isFocused()) return;
     allowLeaving();
     onSaved(savedListing);
   });

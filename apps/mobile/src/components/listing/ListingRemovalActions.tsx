@@ -23,7 +23,7 @@ export function ListingRemovalActions({ listing }: { listing: Listing }): ReactN
   const deleteGym = useDeleteGym(listing.id, () => {
     setIsSheetOpen(false);
     showSuccess(t("listing.deletion.deleted"));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
   const isPublic = getListingState(listing) === "published";
   const reviewCount = listing.ratingCount;

@@ -16,6 +16,7 @@ import { getConfirmableCoordinates } from "@/domain/pin-placement";
 import { useUpdateGym } from "@/hooks/listing/use-gym-editing";
 import { usePinPlacement } from "@/hooks/listing/use-pin-placement";
 import type { LocationFailure } from "@/hooks/location/use-position-reader";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { useColors } from "@/theme/color-scheme-context";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { PAGE_MARGIN, RADIUS, SIZE, SPACING } from "@/theme/metrics";
@@ -33,12 +34,14 @@ export function PinEditor({ listing }: { listing: Listing }): ReactNode {
   const coordinates = getConfirmableCoordinates(placement);
   const source = placement?.source ?? "none";
   const guidance = t(`listing.pin.guidance.${source}`, { returnObjects: true });
+  const { allowLeaving } = useUnsavedChangesGuard(source === "map" || source === "device");
 
   function savePin(): void {
     if (!coordinates) return;
     updateGym.mutate(coordinates, {
       onSuccess: () => {
         showSuccess(t("listing.pin.saved"));
+        allowLeaving();
         navigation.goBack();
       },
     });
@@ -63,7 +66,7 @@ export function PinEditor({ listing }: { listing: Listing }): ReactNode {
               onPlace={pin.placeOnMap}
             />
           ) : (
-            <AddressSearchIndicator />
+            pin.isSearchingAddress && <AddressSearchIndicator />
           )}
           <Button
             {...positionButtonProps}
@@ -88,7 +91,7 @@ export function PinEditor({ listing }: { listing: Listing }): ReactNode {
       )}
       <Footer>
         {locationFailure && <LocationFailureNotice failure={locationFailure} />}
-        {MapView && placement && !locationFailure && (
+        {MapView && !locationFailure && (placement || !pin.isSearchingAddress) && (
           <Column aria-live="polite" style={styles.guidance}>
             <Text variant="cardTitle" color={coordinates ? "text" : "warning"}>
               {guidance.title}

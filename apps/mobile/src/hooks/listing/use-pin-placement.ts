@@ -45,12 +45,11 @@ export function usePinPlacement(listing: Listing): PinPlacementState {
   // Without a map the owner could not check a suggestion.
   const needsSuggestion = hasMap && placement === null;
   useEffect(() => {
-    if (!needsSuggestion || !governorate) return;
+    if (!needsSuggestion) return;
+    const fallback =
+      governorate && getSuggestedPlacement({ ...governorate, precision: "governorate" });
     searchAddress(undefined, {
-      onSettled: (suggestion) =>
-        setPlacement(
-          suggestion ?? getSuggestedPlacement({ ...governorate, precision: "governorate" }),
-        ),
+      onSettled: (suggestion) => setPlacement(suggestion ?? fallback ?? null),
     });
   }, [governorate, needsSuggestion, searchAddress]);
 

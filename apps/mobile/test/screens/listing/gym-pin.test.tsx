@@ -63,6 +63,16 @@ it.each(["dragMarker", "pressMap"] as const)("saves a district's pin after %s", 
   expect(getSavedChanges()).toEqual([DOOR_COORDINATES]);
 });
 
+it("asks before leaving a moved pin unsaved", async () => {
+  const { user, maps } = await renderPinScreen(ADDRESS_SUGGESTION);
+  await screen.findByTestId("map");
+  act(() => maps.pressMap(DOOR_COORDINATES));
+
+  await user.press(screen.getByRole("button", { name: "Back" }));
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
 it("starts at the governorate when the suggestion fails", async () => {
   const { maps } = await renderPinScreen(buildErrorResponse(429, { code: "rate_limited" }));
 

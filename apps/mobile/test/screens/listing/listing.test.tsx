@@ -4,7 +4,8 @@ import { buildErrorResponse, createFakeApi } from "../../fakes/fake-api";
 import { createFakeLocalization } from "../../fakes/fake-localization";
 import { buildPage } from "../../support/gym-builders";
 import { buildDraft, buildListing } from "../../support/listing-builders";
-import { renderApp } from "../../support/render-app";
+import { pressButtons } from "../../support/press-buttons";
+import { advanceTimers, renderApp } from "../../support/render-app";
 import { renderListingScreen } from "../../support/render-listing-screen";
 import { buildUser } from "../../support/user-builder";
 
@@ -101,6 +102,19 @@ describe("Gym editor", () => {
     await user.press(screen.getByRole("button", { name: "Save" }));
 
     expect(await screen.findByText("Is your saved pin still right?")).toBeOnTheScreen();
+  });
+
+  it("leaves open a screen that the owner opened during a slow save", async () => {
+    const listing = buildListing();
+    const { api } = await renderListingScreen("GymEditor", listing);
+    const slowResponse = new Promise<Listing>((resolve) => setTimeout(resolve, 8000, listing));
+    api.setHandler(`PATCH /gyms/${listing.id}`, () => slowResponse);
+    await pressButtons("Save", /^Photos/);
+
+    await advanceTimers(9000);
+    await advanceTimers(1000);
+
+    expect(screen.getByText("Show people where they’ll train")).toBeOnTheScreen();
   });
 
   it.each([
