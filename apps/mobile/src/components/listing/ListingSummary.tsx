@@ -5,11 +5,14 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useAreaNames } from "@/hooks/area/use-governorates";
+import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { Listing } from "@/types/api.generated";
 import { ListingStatusTag } from "./ListingStatusTag";
 
-const THUMBNAIL_SIZE = 84;
+function useThumbnailSize(): number {
+  return useIsNarrow() ? 56 : 84;
+}
 
 interface ListingSummaryProps {
   listing: Listing;
@@ -20,10 +23,11 @@ interface ListingSummaryProps {
 export function ListingSummary({ listing, children }: ListingSummaryProps): ReactNode {
   const { formatList } = useFormatters();
   const areaNames = useAreaNames(listing);
+  const thumbnailSize = useThumbnailSize();
   const { ratingAvg, ratingCount } = listing;
   return (
     <Row gap="md">
-      <GymThumbnail photo={listing.photos[0]} sport={listing.sports[0]} size={THUMBNAIL_SIZE} />
+      <GymThumbnail photo={listing.photos[0]} sport={listing.sports[0]} size={thumbnailSize} />
       <Column fill gap="sm">
         <Column>
           <Text variant="cardTitle" numberOfLines={2}>
@@ -44,9 +48,10 @@ export function ListingSummary({ listing, children }: ListingSummaryProps): Reac
 }
 
 export function ListingSummarySkeleton(): ReactNode {
+  const thumbnailSize = useThumbnailSize();
   return (
     <Row gap="md">
-      <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+      <Skeleton width={thumbnailSize} height={thumbnailSize} />
       <Column fill gap="sm">
         <Skeleton width="70%" height={18} />
         <Skeleton width="40%" height={12} />
