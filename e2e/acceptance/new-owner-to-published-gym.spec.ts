@@ -1,0 +1,69 @@
+import { expect } from "@playwright/test";
+import { test } from "../support/acceptance-test";
+import { selectPhotos } from "../support/photo-selection";
+import { submitEmailAndCode } from "../support/sign-in";
+
+test("a new owner signs up and publishes a gym", async ({ api, app, page }) => {
+  const getButton = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
+  api.geocoder.result = { status: "found", lat: 30.0405, lng: 31.2033 };
+  await app.openApp();
+
+  await test.step("sign up", async () => {
+    await page.getByRole("tab", { name: "Account" }).click();
+    await getButton(/^My listings/).click();
+    await submitEmailAndCode(page, api, "hisham@example.com");
+    await page.getByLabel("Display name").fill("Hisham Farouk");
+    await getButton("Continue").click();
+  });
+
+  await test.step("enter the details", async () => {
+    await getButton("Create gym").click();
+    await page.getByLabel("Gym name").fill("Corner Boxing");
+    await page.getByRole("checkbox", { name: "Boxing", exact: true }).click();
+    await getButton(/^District/).click();
+    await page.getByPlaceholder("Search for a district or city").fill("dokki");
+    await page.getByRole("radio", { name: /^Dokki/ }).click();
+    await page.getByLabel("Street address").fill("12 Mosaddak St");
+    await page.getByLabel("WhatsApp number").fill("٠١٠ ١٢٣٤ ٥٦٧٨");
+    await getButton("Save and continue").click();
+    await getButton("Confirm pin").click();
+  });
+
+  await test.step("add photos", async () => {
+    await getButton("Add photos").click();
+    await expect(page.getByText("Show people where they’ll train")).toBeVisible();
+    await selectPhotos(getButton("Add photos"), ["boxing-1", "boxing-2"]);
+    await expect(getButton("Options for photo 2")).toBeVisible();
+    await getButton("Done").click();
+  });
+
+  await test.step("add a class", async () => {
+    await getButton("Add classes").click();
+    await getButton("Add class").click();
+    const classForm = page.getByRole("dialog", { name: "Add class" });
+    await classForm.getByLabel("Title").fill("Boxing fundamentals");
+    await classForm.getByRole("button", { name: "Add class" }).click();
+    await expect(classForm).toBeHidden();
+    await getButton("Back").click();
+  });
+
+  await test.step("publish", async () => {
+    await getButton("Publish").click();
+    await page.getByRole("dialog", { name: "Your gym is live" }).getByLabel("Close").click();
+    await getButton("Back").click();
+    await expect(getButton(/^Corner Boxing.*Published/)).toBeVisible();
+    await getButton("Back").click();
+    await page.getByRole("tab", { name: "Explore" }).click();
+  });
+
+  await expect(getButton(/Corner Boxing.*Dokki/)).toBeVisible();
+  expect((await api.client.get("/gyms")).body.items).toMatchObject([
+    {
+      whatsapp: "+201012345678",
+      lat: 30.0405,
+      lng: 31.2033,
+      photos: [expect.anything(), expect.anything()],
+      classSessions: [{ title: "Boxing fundamentals" }],
+    },
+  ]);
+});
