@@ -1,7 +1,13 @@
+import PQueue from "p-queue";
 import sharp from "sharp";
 import { ApiError } from "./api-error.js";
 
 const MAX_MEGAPIXELS = 50;
+
+// No upload is decoded twice, so the cache would only hold memory.
+sharp.cache(false);
+/** sharp shares libuv's four threads with compression and file reads, so it gets only two. */
+const encodingQueue = new PQueue({ concurrency: 2 });
 
 interface PhotoSize {
   width: number;
@@ -47,6 +53,8 @@ export async function processPhoto(
     const params = { maxMegapixels: MAX_MEGAPIXELS };
     throw new ApiError(422, "photo_resolution_too_high", message, { params });
   }
-  const full = await encodeJpeg(bytes, FULL_SIZE);
-  return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_SIZE) };
+  return encodingQueue.add(async () => {
+    const full = await encodeJpeg(bytes, FULL_SIZE);
+    return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_SIZE) };
+  });
 }
