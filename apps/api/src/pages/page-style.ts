@@ -8,7 +8,7 @@ body{max-width:600px;margin:auto;background:#000;color:var(--text);font:16px/1.4
 :lang(ar){line-height:1.7}
 header,footer{display:flex;flex-wrap:wrap;align-items:center;gap:0 20px;padding:8px 20px}
 header{justify-content:space-between}
-header a,footer a{display:flex;align-items:center;gap:6px;min-height:44px;text-decoration:none}
+header a,footer a{display:flex;align-items:center;gap:6px;min-width:44px;min-height:44px;text-decoration:none}
 footer{justify-content:center;padding-block:24px}
 footer a{color:var(--secondary);font-size:14px}
 main,section,form,ul{display:grid;grid-template-columns:minmax(0,1fr);gap:12px}
