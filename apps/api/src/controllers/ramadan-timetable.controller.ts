@@ -43,7 +43,7 @@ export const handleShiftRamadanTimetable: Controller<typeof shiftRamadanTimetabl
 ) => {
   const { dependencies, user } = context.var;
   const access = { gymId: context.req.valid("param").id, userId: user.id };
-  await shiftRamadanTimetable(dependencies, access, context.req.valid("json").shiftMin);
+  await shiftRamadanTimetable(dependencies, access, context.req.valid("json"));
   return context.body(null, 204);
 };
 

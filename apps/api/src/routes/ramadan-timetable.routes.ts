@@ -80,6 +80,7 @@ export const shiftRamadanTimetableRoute = createRoute({
   responses: {
     204: { description: "The classes were moved." },
     404: describeErrorResponse("The gym has no Ramadan timetable."),
+    409: describeErrorResponse("`timetable_changed`: `timetableConfirmedAt` is out of date."),
     422: describeErrorResponse(
       "`shift_crosses_midnight` with `titles`, and a field error for each class concerned.",
     ),

@@ -1,5 +1,5 @@
 import { z } from "@hono/zod-openapi";
-import { dateSchema } from "./common.schema.js";
+import { dateSchema, instantSchema } from "./common.schema.js";
 import { integerInput } from "./number.schema.js";
 
 const shiftMinSchema = integerInput({ min: -1439, max: 1439 }).openapi({
@@ -16,5 +16,11 @@ export const ramadanTimetableInputSchema = z
 export type RamadanTimetableInput = z.infer<typeof ramadanTimetableInputSchema>;
 
 export const timetableShiftSchema = z
-  .object({ shiftMin: shiftMinSchema })
+  .object({
+    shiftMin: shiftMinSchema,
+    timetableConfirmedAt: instantSchema.optional().openapi({
+      description: "The gym's value that the client last read. It makes a repeated request safe.",
+    }),
+  })
   .openapi("TimetableShift");
+export type TimetableShift = z.infer<typeof timetableShiftSchema>;

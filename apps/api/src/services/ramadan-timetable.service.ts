@@ -8,7 +8,7 @@ import { type DateRange, findDateRangeError } from "../domain/date-range.js";
 import { NUMBER_RANGES } from "../domain/limits.js";
 import { ApiError, createValidationError } from "../lib/api-error.js";
 import type { ClassSession } from "../schemas/gym.schema.js";
-import type { RamadanTimetableInput } from "../schemas/ramadan-timetable.schema.js";
+import type { RamadanTimetableInput, TimetableShift } from "../schemas/ramadan-timetable.schema.js";
 import { getClassSessionParams } from "./class-session-rules.service.js";
 import {
   assertHasRamadanTimetable,
@@ -20,6 +20,13 @@ import {
 
 /** The month itself, and up to a week on each side for gyms that switch early or late. */
 const MAX_RAMADAN_DAY_COUNT = 45;
+
+function assertUnchangedSince(gym: GymRow, timetableConfirmedAt: string): void {
+  if (gym.timetableConfirmedAt.getTime() !== Date.parse(timetableConfirmedAt)) {
+    const message = `The timetable changed after ${timetableConfirmedAt}.`;
+    throw new ApiError(409, "timetable_changed", message);
+  }
+}
 
 function assertShiftWithinDay(timetable: ClassSession[], shiftMin: number): void {
   const crossingClassSessions = timetable.filter(
@@ -102,10 +109,11 @@ export function updateRamadanDates(
 export function shiftRamadanTimetable(
   dependencies: ServerDependencies,
   access: GymAccess,
-  shiftMin: number,
+  { shiftMin, timetableConfirmedAt }: TimetableShift,
 ): Promise<void> {
   return changeTimetable(dependencies, access, async (transaction, gym) => {
     assertHasRamadanTimetable(gym);
+    if (timetableConfirmedAt) assertUnchangedSince(gym, timetableConfirmedAt);
     assertShiftWithinDay(await getTimetable(transaction, gym.id, "ramadan"), shiftMin);
     await transaction
       .update(classSessions)

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { runConcurrently } from "../support/run-concurrently.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 import { createTimetableOwner, type TimetableOwner } from "../support/timetable-owner.js";
 
@@ -119,9 +120,7 @@ describe("POST /gyms/:id/class-sessions", () => {
     { daysOfWeek: [0, 1], status: 422, expectedCount: 199 },
   ])("answers $status to days $daysOfWeek with 199 classes stored", async (example) => {
     const owner = await createTimetableOwner(testApp);
-    await Promise.all(
-      Array.from({ length: 199 }, () => createClassSession({ gymId: owner.gymId })),
-    );
+    await runConcurrently(199, () => createClassSession({ gymId: owner.gymId }));
 
     const response = await postClass(owner, { daysOfWeek: example.daysOfWeek });
 
@@ -195,9 +194,7 @@ describe("coach overlap", () => {
   it("accepts 1 of 6 concurrent overlapping requests and names it to the others", async () => {
     const owner = await createTimetableOwner(testApp);
 
-    const responses = await Promise.all(
-      Array.from({ length: 6 }, () => postClass(owner, { coachId: owner.coachId })),
-    );
+    const responses = await runConcurrently(6, () => postClass(owner, { coachId: owner.coachId }));
 
     expect(responses.filter(({ body }) => body.code === "coach_overlap")).toHaveLength(5);
     expect((await owner.getPublicGym()).classSessions).toHaveLength(1);

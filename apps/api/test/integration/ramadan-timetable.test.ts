@@ -17,7 +17,8 @@ async function createEveningGym() {
     getPublicGym,
     createRamadan: (values: object = {}) => sendRequest("POST", path, { ...DATES, ...values }),
     patchDates: (dates: object) => sendRequest("PATCH", path, dates),
-    shiftRamadan: (shiftMin: number) => sendRequest("POST", `${path}/shift`, { shiftMin }),
+    shiftRamadan: (shiftMin: number, timetableConfirmedAt?: string) =>
+      sendRequest("POST", `${path}/shift`, { shiftMin, timetableConfirmedAt }),
     deleteRamadan: () => sendRequest("DELETE", path),
     getClasses: async (kind: string) =>
       (await getPublicGym()).classSessions.filter(({ timetableKind }) => timetableKind === kind),
@@ -137,6 +138,19 @@ describe("POST /gyms/:id/ramadan-timetable/shift", () => {
       { startMin: 1080 + shiftMin, endMin: 1170 + shiftMin },
       { startMin: 1170 + shiftMin, endMin: 1260 + shiftMin },
     ]);
+  });
+
+  it("applies a repeated request once when it gives timetableConfirmedAt", async () => {
+    const { createRamadan, shiftRamadan, getClasses, getPublicGym } = await createEveningGym();
+    await createRamadan();
+    const { timetableConfirmedAt } = await getPublicGym();
+    clock.advanceTime({ minutes: 1 });
+    await shiftRamadan(60, timetableConfirmedAt);
+
+    const response = await shiftRamadan(60, timetableConfirmedAt);
+
+    expect(response.body.code).toBe("timetable_changed");
+    expect(await getClasses("ramadan")).toMatchObject([{ startMin: 1140 }, { startMin: 1230 }]);
   });
 
   it("leaves the regular timetable unchanged", async () => {

@@ -4,11 +4,11 @@ import type { TestApp } from "./test-app.js";
 
 /** A published gym with one coach, its owner's requests, and the gym as a visitor reads it. */
 export async function createTimetableOwner(
-  { client, createUser, createGym, createCoach }: TestApp,
+  { client, createOwnedGym, createCoach }: TestApp,
   gymValues: Partial<typeof gyms.$inferInsert> = {},
 ) {
-  const { id: ownerId, token } = await createUser();
-  const { id: gymId } = await createGym({ ownerId, ...gymValues });
+  const { gym, token } = await createOwnedGym(gymValues);
+  const gymId = gym.id;
   const { id: coachId } = await createCoach({ gymId });
   return {
     gymId,

@@ -55,6 +55,10 @@ export function countDays({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
+export function getYear(date: string): number {
+  return new Date(date).getUTCFullYear();
+}
+
 /** Returns null for a gym without a Ramadan timetable. */
 export function getRamadanDates(schedule: GymSchedule): DateRange | null {
   const { ramadanStartDate: startDate, ramadanEndDate: endDate } = schedule;

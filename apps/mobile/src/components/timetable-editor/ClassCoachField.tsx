@@ -9,7 +9,7 @@ import { PickerButton } from "@/components/ui/PickerButton";
 import type { ClassFormValues } from "@/domain/class-form";
 import type { Listing } from "@/types/api.generated";
 
-/** The coach of the enclosing class form, who can be added by name on the spot. */
+/** The coach of the enclosing class form, with a button that adds a coach by name. */
 export function ClassCoachField({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController<ClassFormValues, "coachId">({ name: "coachId" });
@@ -35,7 +35,7 @@ export function ClassCoachField({ listing }: { listing: Listing }): ReactNode {
           onClose={() => setOpenSheet(null)}
           footer={
             <Button
-              variant="tinted"
+              variant="secondary"
               size="medium"
               icon="person-add-outline"
               label={t("timetableEditor.classForm.addCoach")}

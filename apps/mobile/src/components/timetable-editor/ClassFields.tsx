@@ -8,6 +8,7 @@ import { Select } from "@/components/ui/Select";
 import { Column, Row } from "@/components/ui/Stack";
 import type { ClassFormValues } from "@/domain/class-form";
 import { LEVELS } from "@/domain/sports";
+import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import type { Listing } from "@/types/api.generated";
 import { ClassCoachField } from "./ClassCoachField";
 import { ClassPriceFields } from "./ClassPriceFields";
@@ -27,6 +28,8 @@ export function ClassFields({ listing, children }: ClassFieldsProps): ReactNode 
   const { field: level } = useController({ control, name: "level" });
   const { field: womenOnly } = useController({ control, name: "isWomenOnly" });
   const { field: forKids } = useController({ control, name: "isForKids" });
+  const isNarrow = useIsNarrow();
+  const SelectGroup = isNarrow ? Column : Row;
 
   return (
     <>
@@ -40,9 +43,9 @@ export function ClassFields({ listing, children }: ClassFieldsProps): ReactNode 
           selectTextOnFocus
         />
         <Field error={sportState.error?.message}>
-          <Row gap="sm">
+          <SelectGroup gap="sm">
             <Select
-              fill
+              fill={!isNarrow}
               label={t("timetableEditor.classForm.sport")}
               options={listing.sports.map((value) => ({
                 value,
@@ -53,13 +56,13 @@ export function ClassFields({ listing, children }: ClassFieldsProps): ReactNode 
               onChange={sport.onChange}
             />
             <Select
-              fill
+              fill={!isNarrow}
               label={t("timetableEditor.classForm.level")}
               options={LEVELS.map((value) => ({ value, label: t(`common.levels.${value}`) }))}
               value={level.value}
               onChange={level.onChange}
             />
-          </Row>
+          </SelectGroup>
         </Field>
       </Column>
       <Column gap="sm">

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useConfirmation } from "@/context/confirmation-context";
 import { useToasts } from "@/context/toast-context";
-import { useDateRangeDescription } from "@/hooks/timetable-editor/use-date-range-description";
+import { countDays, getYear } from "@/domain/timetable-dates";
 import { useDeleteClosure } from "@/hooks/timetable-editor/use-timetable";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { GymClosure } from "@/types/api.generated";
@@ -20,9 +20,10 @@ export function ClosureRow({ closure, today }: ClosureRowProps): ReactNode {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { showError, showSuccess } = useToasts();
-  const describeDateRange = useDateRangeDescription();
+  const { formatDateRange, formatDetails } = useFormatters();
   const deletion = useDeleteClosure(closure.id);
-  const dates = useFormatters().formatDateRange(closure.startDate, closure.endDate);
+  const dates = formatDateRange(closure.startDate, closure.endDate);
+  const year = getYear(closure.startDate);
   const hasStarted = closure.startDate <= today;
 
   async function removeClosure(): Promise<void> {
@@ -42,7 +43,11 @@ export function ClosureRow({ closure, today }: ClosureRowProps): ReactNode {
     <ListRow
       leading={<IconTile icon="lock-closed-outline" tone={hasStarted ? "warning" : "neutral"} />}
       title={dates}
-      subtitle={describeDateRange(closure)}
+      subtitle={formatDetails([
+        year > getYear(today) && String(year),
+        t("timetableEditor.dates.dayCount", { count: countDays(closure) }),
+        closure.note,
+      ])}
       trailing={
         <IconButton
           variant="plain"
@@ -54,7 +59,6 @@ export function ClosureRow({ closure, today }: ClosureRowProps): ReactNode {
         />
       }
     >
-      {closure.note !== null && <Text variant="caption">{closure.note}</Text>}
       {hasStarted && (
         <Text variant="caption" weight="semibold" color="warning">
           {t("timetableEditor.closures.closedNow")}

@@ -5,17 +5,15 @@ import { Field } from "@/components/ui/Field";
 import { Row } from "@/components/ui/Stack";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
 import { useDependencies } from "@/context/dependencies-context";
-import { addDays, countDaysBetween } from "@/domain/calendar-date";
-import type { DateRange } from "@/domain/timetable-dates";
-import { useDateRangeDescription } from "@/hooks/timetable-editor/use-date-range-description";
+import { addDays, countDaysBetween, getDayOfWeek } from "@/domain/calendar-date";
+import { countDays, getYear, type DateRange } from "@/domain/timetable-dates";
 import { useFormatters } from "@/i18n/use-formatters";
 import { PickerField } from "./PickerField";
 
 /** The `startDate` and `endDate` of the enclosing form. */
 export function DateRangeFields(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const describeDateRange = useDateRangeDescription();
+  const { formatDate, formatWeekday } = useFormatters();
   const { DatePicker } = useDependencies().dateTimePickers;
   const today = useCurrentTime().now.date;
   const { control, trigger } = useFormContext<DateRange>();
@@ -39,7 +37,12 @@ export function DateRangeFields(): ReactNode {
   return (
     <Field
       label={t("timetableEditor.dates.label")}
-      hint={describeDateRange({ startDate: start.value, endDate: end.value })}
+      hint={t("timetableEditor.dates.description", {
+        count: countDays({ startDate: start.value, endDate: end.value }),
+        day: formatWeekday(getDayOfWeek(start.value)),
+        date: formatDate(start.value),
+        year: getYear(start.value),
+      })}
       error={(startState.error ?? endState.error)?.message}
     >
       <Row gap="sm">

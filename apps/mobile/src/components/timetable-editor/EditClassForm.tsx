@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Field } from "@/components/ui/Field";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { useToasts } from "@/context/toast-context";
 import { findRepeats, getClassDraft, type ClassDraft } from "@/domain/class-form";
 import { useClassForm } from "@/hooks/timetable-editor/use-class-form";
+import { useDaysFormatter } from "@/hooks/timetable-editor/use-days-formatter";
 import { useUpdateClassSession } from "@/hooks/timetable-editor/use-timetable";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { ClassSession, Listing } from "@/types/api.generated";
@@ -22,12 +22,13 @@ interface EditClassFormProps {
 /** Edits one class, or the same class on all its days. */
 export function EditClassForm({ listing, classSession, onSaved }: EditClassFormProps): ReactNode {
   const { t } = useTranslation();
-  const { formatList, formatWeekday } = useFormatters();
+  const { formatWeekday } = useFormatters();
+  const formatDays = useDaysFormatter();
   const { showSuccess } = useToasts();
   const update = useUpdateClassSession(classSession.id);
   const form = useClassForm(getClassDraft(classSession));
   const [scope, setScope] = useState<"oneDay" | "allDays">("oneDay");
-  // Fixed at opening, because the saved classes stop matching `classSession` before the sheet closes.
+  // Read once: after saving, the listing stops matching `classSession` while the sheet closes.
   const [repeats] = useState(() => findRepeats(listing.classSessions, classSession));
   const allDays = [classSession, ...repeats].map(({ dayOfWeek }) => dayOfWeek).sort();
 
@@ -72,9 +73,7 @@ export function EditClassForm({ listing, classSession, onSaved }: EditClassFormP
         {scope === "oneDay" ? (
           <ClassDaysField isSingleDay />
         ) : (
-          <Field label={t("common.days")}>
-            <Text color="secondaryText">{formatList(allDays.map(formatWeekday))}</Text>
-          </Field>
+          <Text weight="semibold">{formatDays(allDays)}</Text>
         )}
       </ClassFields>
     </SheetForm>

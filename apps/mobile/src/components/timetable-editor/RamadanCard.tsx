@@ -14,6 +14,7 @@ import { useToasts } from "@/context/toast-context";
 import type { DateRange } from "@/domain/timetable-dates";
 import { getTimetable } from "@/domain/timetable-shift";
 import { useDeleteRamadanTimetable } from "@/hooks/timetable-editor/use-timetable";
+import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { Listing } from "@/types/api.generated";
 import { RamadanDatesForm } from "./RamadanDatesForm";
@@ -46,6 +47,7 @@ export function RamadanCard({
   const deletion = useDeleteRamadanTimetable(listing.id);
   const [openSheet, setOpenSheet] = useState<"dates" | "shift" | null>(null);
   const status = getStatus(dates, useCurrentTime().now.date);
+  const isNarrow = useIsNarrow();
   const hasEnded = status === "ended";
 
   function closeSheet(): void {
@@ -68,7 +70,7 @@ export function RamadanCard({
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon="moon" tone={hasEnded ? "neutral" : "accent"} />
+        {!isNarrow && <IconTile icon="moon" tone={hasEnded ? "neutral" : "accent"} />}
         <Column fill>
           <Text variant="cardTitle">{formatDateRange(dates.startDate, dates.endDate)}</Text>
           <Text variant="caption" color={status === "active" ? "accent" : "secondaryText"}>
@@ -97,7 +99,7 @@ export function RamadanCard({
         <Button
           variant="secondary"
           size="small"
-          label={t("timetableEditor.shift.title")}
+          label={t("timetableEditor.shift.open")}
           isDisabled={getTimetable(listing, "ramadan").length === 0}
           onPress={() => setOpenSheet("shift")}
           style={styles.action}

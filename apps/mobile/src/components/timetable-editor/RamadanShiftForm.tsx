@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useToasts } from "@/context/toast-context";
@@ -19,7 +19,10 @@ export function RamadanShiftForm({ listing, onSaved }: RamadanShiftFormProps): R
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
   const shift = useShiftRamadanTimetable(listing.id);
-  const classSessions = getTimetable(listing, "ramadan");
+  // The server shifts only the version that was previewed, so a retry cannot move it twice.
+  const [previewedListing] = useState(listing);
+  const { timetableConfirmedAt } = previewedListing;
+  const classSessions = getTimetable(previewedListing, "ramadan");
   const form = useForm({
     resolver: zodResolver(createShiftSchema(t, classSessions)),
     defaultValues: { shiftMin: 0 },
@@ -27,7 +30,7 @@ export function RamadanShiftForm({ listing, onSaved }: RamadanShiftFormProps): R
 
   async function saveShift(values: ShiftValues): Promise<void> {
     if (values.shiftMin !== 0) {
-      await shift.mutateAsync(values);
+      await shift.mutateAsync({ ...values, timetableConfirmedAt });
       showSuccess(t("timetableEditor.shift.saved"));
     }
     onSaved();

@@ -5,6 +5,7 @@ import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { MINUTES_PER_DAY } from "@/domain/cairo-time";
 import { crossesMidnight, type ClassGroup } from "@/domain/timetable-shift";
+import { useDaysFormatter } from "@/hooks/timetable-editor/use-days-formatter";
 import { useFormatters } from "@/i18n/use-formatters";
 
 interface ShiftPreviewRowProps {
@@ -14,7 +15,8 @@ interface ShiftPreviewRowProps {
 
 /** One class with its times after the shift, above its times before it. */
 export function ShiftPreviewRow({ group, shiftMin }: ShiftPreviewRowProps): ReactNode {
-  const { formatList, formatShortWeekday, formatTimeRange } = useFormatters();
+  const { formatTimeRange } = useFormatters();
+  const formatDays = useDaysFormatter();
   const { title, daysOfWeek, startMin, endMin } = group;
   // The same clock times as `shiftMin` gives, without negative minutes before midnight.
   const offsetMin = (shiftMin % MINUTES_PER_DAY) + MINUTES_PER_DAY;
@@ -27,7 +29,7 @@ export function ShiftPreviewRow({ group, shiftMin }: ShiftPreviewRowProps): Reac
             {title}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {formatList(daysOfWeek.map(formatShortWeekday))}
+            {formatDays(daysOfWeek)}
           </Text>
         </Column>
         <Column align="flex-end">

@@ -65,16 +65,18 @@ export function TimetableEditorContent({
         )}
         {isRamadan && <RamadanPanel listing={listing} />}
         {!isEmpty && !needsRamadanSetup && (
-          <TimetableWeek
-            listing={listing}
-            timetableKind={timetableKind}
-            dayOfWeek={dayOfWeek}
-            onSelectDay={setDayOfWeek}
-            onEdit={(classSession) => setTask({ kind: "edit", classSession })}
-            onDuplicate={(classSession) => setTask({ kind: "duplicate", classSession })}
-          />
+          <>
+            <TimetableWeek
+              listing={listing}
+              timetableKind={timetableKind}
+              dayOfWeek={dayOfWeek}
+              onSelectDay={setDayOfWeek}
+              onEdit={(classSession) => setTask({ kind: "edit", classSession })}
+              onDuplicate={(classSession) => setTask({ kind: "duplicate", classSession })}
+            />
+            <ClosuresLink listing={listing} />
+          </>
         )}
-        <ClosuresLink listing={listing} />
       </ScrollContent>
       {!needsRamadanSetup && (
         <Footer>
