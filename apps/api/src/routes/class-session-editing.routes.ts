@@ -31,7 +31,7 @@ export const createClassSessionsRoute = createRoute({
     201: describeJsonResponse(createdClassSessionsSchema, "One class for each day."),
     409: describeErrorResponse(
       "`coach_overlap`, with the other class's `classSessionId`, `title`, `dayOfWeek`, " +
-        "`startMin` and `endMin`.",
+        "`startMin` and `endMin`. `timetable_changed`: `timetableConfirmedAt` is out of date.",
     ),
     422: describeErrorResponse(
       "`too_many_classes` with `max`. " +

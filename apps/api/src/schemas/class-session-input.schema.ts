@@ -1,11 +1,23 @@
 import { z } from "@hono/zod-openapi";
 import { NUMBER_RANGES, TEXT_LENGTHS } from "../domain/limits.js";
-import { createPageSchema, idSchema, levelSchema, sportSchema } from "./common.schema.js";
+import {
+  createPageSchema,
+  idSchema,
+  instantSchema,
+  levelSchema,
+  sportSchema,
+} from "./common.schema.js";
 import { classSessionSchema, priceUnitSchema, timetableKindSchema } from "./gym.schema.js";
 import { integerInput } from "./number.schema.js";
 import { publicText } from "./text.schema.js";
 
 const dayOfWeekSchema = integerInput(NUMBER_RANGES.dayOfWeek);
+
+export const timetableVersionFields = {
+  timetableConfirmedAt: instantSchema.optional().openapi({
+    description: "The gym's value that the client last read. It makes a repeated request safe.",
+  }),
+};
 
 const editableFields = {
   title: publicText(TEXT_LENGTHS.classTitle),
@@ -23,6 +35,7 @@ const editableFields = {
 export const classSessionInputSchema = z
   .object({
     ...editableFields,
+    ...timetableVersionFields,
     daysOfWeek: z.array(dayOfWeekSchema).min(1).max(7),
     timetableKind: timetableKindSchema.optional(),
   })

@@ -1,5 +1,6 @@
 import { z } from "@hono/zod-openapi";
-import { dateSchema, instantSchema } from "./common.schema.js";
+import { timetableVersionFields } from "./class-session-input.schema.js";
+import { dateSchema } from "./common.schema.js";
 import { integerInput } from "./number.schema.js";
 
 const shiftMinSchema = integerInput({ min: -1439, max: 1439 }).openapi({
@@ -18,9 +19,7 @@ export type RamadanTimetableInput = z.infer<typeof ramadanTimetableInputSchema>;
 export const timetableShiftSchema = z
   .object({
     shiftMin: shiftMinSchema,
-    timetableConfirmedAt: instantSchema.optional().openapi({
-      description: "The gym's value that the client last read. It makes a repeated request safe.",
-    }),
+    ...timetableVersionFields,
   })
   .openapi("TimetableShift");
 export type TimetableShift = z.infer<typeof timetableShiftSchema>;

@@ -12,6 +12,7 @@ import type { ClassSession } from "../schemas/gym.schema.js";
 import { assertSportAndCoachAtGym, assertValidSlot } from "./class-session-rules.service.js";
 import {
   assertHasRamadanTimetable,
+  assertUnchangedSince,
   changeTimetable,
   type GymAccess,
   getTimetable,
@@ -48,9 +49,16 @@ function assertTimetableSize(classSessionCount: number): void {
 export function createClassSessions(
   dependencies: ServerDependencies,
   access: GymAccess,
-  { daysOfWeek, timetableKind = "regular", coachId = null, ...fields }: ClassSessionInput,
+  {
+    daysOfWeek,
+    timetableKind = "regular",
+    coachId = null,
+    timetableConfirmedAt,
+    ...fields
+  }: ClassSessionInput,
 ): Promise<ClassSession[]> {
   return changeTimetable(dependencies, access, async (transaction, gym) => {
+    assertUnchangedSince(gym, timetableConfirmedAt);
     if (timetableKind === "ramadan") assertHasRamadanTimetable(gym);
     const values = { ...fields, gymId: gym.id, timetableKind, coachId };
     const rows = [...new Set(daysOfWeek)].toSorted().map((dayOfWeek) => ({ ...values, dayOfWeek }));

@@ -12,6 +12,7 @@ import type { RamadanTimetableInput, TimetableShift } from "../schemas/ramadan-t
 import { getClassSessionParams } from "./class-session-rules.service.js";
 import {
   assertHasRamadanTimetable,
+  assertUnchangedSince,
   changeTimetable,
   type GymAccess,
   getTimetable,
@@ -20,13 +21,6 @@ import {
 
 /** The month itself, and up to a week on each side for gyms that switch early or late. */
 const MAX_RAMADAN_DAY_COUNT = 45;
-
-function assertUnchangedSince(gym: GymRow, timetableConfirmedAt: string): void {
-  if (gym.timetableConfirmedAt.getTime() !== Date.parse(timetableConfirmedAt)) {
-    const message = `The timetable changed after ${timetableConfirmedAt}.`;
-    throw new ApiError(409, "timetable_changed", message);
-  }
-}
 
 function assertShiftWithinDay(timetable: ClassSession[], shiftMin: number): void {
   const crossingClassSessions = timetable.filter(
@@ -113,7 +107,7 @@ export function shiftRamadanTimetable(
 ): Promise<void> {
   return changeTimetable(dependencies, access, async (transaction, gym) => {
     assertHasRamadanTimetable(gym);
-    if (timetableConfirmedAt) assertUnchangedSince(gym, timetableConfirmedAt);
+    assertUnchangedSince(gym, timetableConfirmedAt);
     assertShiftWithinDay(await getTimetable(transaction, gym.id, "ramadan"), shiftMin);
     await transaction
       .update(classSessions)

@@ -5,7 +5,7 @@ import { type GymRow, gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import type { TimetableKind } from "../domain/enums.js";
-import { createNotFoundError } from "../lib/api-error.js";
+import { ApiError, createNotFoundError } from "../lib/api-error.js";
 import type { ClassSession } from "../schemas/gym.schema.js";
 import { lockOwnedGym } from "./gym-ownership.service.js";
 
@@ -17,6 +17,15 @@ export interface GymAccess {
 
 export function assertHasRamadanTimetable(gym: GymRow): void {
   if (gym.ramadanStartDate === null) throw createNotFoundError("Ramadan timetable");
+}
+
+/** Refuses a request that was made for an earlier version of the timetable, if it names one. */
+export function assertUnchangedSince(gym: GymRow, timetableConfirmedAt: string | undefined): void {
+  if (timetableConfirmedAt === undefined) return;
+  if (gym.timetableConfirmedAt.getTime() !== Date.parse(timetableConfirmedAt)) {
+    const message = `The timetable changed after ${timetableConfirmedAt}.`;
+    throw new ApiError(409, "timetable_changed", message);
+  }
 }
 
 export function isInTimetable(gymId: string, timetableKind: TimetableKind): SQL | undefined {

@@ -42,6 +42,17 @@ describe("POST /gyms/:id/class-sessions", () => {
     expect(response.body.items).toHaveLength(1);
   });
 
+  it("applies a repeated request once when it gives timetableConfirmedAt", async () => {
+    const timetableConfirmedAt = new Date("2027-01-01T09:00:00Z");
+    const owner = await createTimetableOwner(testApp, { timetableConfirmedAt });
+    await postClass(owner, { timetableConfirmedAt });
+
+    const response = await postClass(owner, { timetableConfirmedAt });
+
+    expect(response.body.code).toBe("timetable_changed");
+    expect((await owner.getPublicGym()).classSessions).toHaveLength(1);
+  });
+
   it("defaults to a regular class for everyone with no coach or price", async () => {
     const owner = await createTimetableOwner(testApp);
 

@@ -107,7 +107,7 @@ const REPEATED_FIELDS = [
 ] as const;
 
 /** True when the two differ in nothing but their day. */
-export function isSameClass(first: ClassSession, second: ClassSession): boolean {
+function isSameClass(first: ClassSession, second: ClassSession): boolean {
   return REPEATED_FIELDS.every((field) => first[field] === second[field]);
 }
 

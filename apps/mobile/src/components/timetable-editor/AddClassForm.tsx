@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useToasts } from "@/context/toast-context";
 import type { ClassDraft } from "@/domain/class-form";
 import { useClassForm } from "@/hooks/timetable-editor/use-class-form";
 import { useCreateClassSessions } from "@/hooks/timetable-editor/use-timetable";
+import { isConnectionError } from "@/lib/api-error";
 import type { Listing, TimetableKind } from "@/types/api.generated";
 import { ClassDaysField } from "./ClassDaysField";
 import { ClassFields } from "./ClassFields";
@@ -28,11 +29,14 @@ export function AddClassForm({
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
   const creation = useCreateClassSessions(listing.id);
+  const [initialConfirmedAt] = useState(listing.timetableConfirmedAt);
   const form = useClassForm(initialDraft);
   const dayCount = useWatch({ control: form.control, name: "daysOfWeek" }).length;
 
   async function saveClass(draft: ClassDraft): Promise<void> {
-    await creation.mutateAsync({ ...draft, timetableKind });
+    // An unanswered request may have been saved. The server then refuses this retry of it.
+    const timetableConfirmedAt = isConnectionError(creation.error) ? initialConfirmedAt : undefined;
+    await creation.mutateAsync({ ...draft, timetableKind, timetableConfirmedAt });
     showSuccess(t("timetableEditor.classForm.added", { count: draft.daysOfWeek.length }));
     onSaved(draft);
   }

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { buildErrorResponse } from "../../fakes/fake-api";
 import { buildClassSession, MONDAY, TUESDAY } from "../../support/gym-builders";
+import { buildListing } from "../../support/listing-builders";
 import { pressButtons } from "../../support/press-buttons";
 import { renderTimetableEditor } from "../../support/render-timetable-editor";
 
@@ -67,6 +68,18 @@ describe("adding a class", () => {
 
     expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sparring");
+  });
+
+  it("names the timetable's version when it retries an unanswered request", async () => {
+    const { api, endpoint } = await renderNewClass();
+    api.setReachable(false);
+    await pressButtons("Add 2 classes");
+    api.setReachable(true);
+
+    await pressButtons("Add 2 classes");
+
+    const { timetableConfirmedAt } = buildListing();
+    expect(api.getRequests(endpoint)).toMatchObject([{ body: { timetableConfirmedAt } }]);
   });
 
   it("asks before closing a changed form", async () => {

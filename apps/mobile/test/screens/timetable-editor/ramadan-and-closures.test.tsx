@@ -33,6 +33,18 @@ describe("the Ramadan timetable", () => {
     expect(await screen.findByText("After iftar")).toBeOnTheScreen();
   });
 
+  it("receives a class that is added while it is visible", async () => {
+    const { api, user, gymPath } = await renderRamadanTimetable("2027-01-11", "2027-02-08");
+    await pressButtons("Add Ramadan class");
+    await user.paste(screen.getByLabelText("Title"), "Before iftar");
+
+    await pressButtons("Add class");
+
+    expect(api.getRequests(`POST ${gymPath}/class-sessions`)).toMatchObject([
+      { body: { timetableKind: "ramadan" } },
+    ]);
+  });
+
   it("is shifted in steps of 15 minutes", async () => {
     const { api, gymPath } = await renderRamadanTimetable("2027-01-11", "2027-02-08");
 
