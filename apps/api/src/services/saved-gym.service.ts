@@ -1,17 +1,14 @@
-import { and, desc, eq, sql } from "drizzle-orm";
-import { z } from "zod";
+import { and, eq } from "drizzle-orm";
 import { gyms } from "../db/schema/gyms.js";
 import { savedGyms } from "../db/schema/saved-gyms.js";
+import { buildTimePaging } from "../db/time-cursor.js";
 import { isGymPublic } from "../db/visibility.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { createNotFoundError } from "../lib/api-error.js";
-import { buildPage, decodeCursor, type Page } from "../lib/pagination.js";
-import { idSchema, type PageQuery } from "../schemas/common.schema.js";
+import { buildPage, type Page } from "../lib/pagination.js";
+import type { PageQuery } from "../schemas/common.schema.js";
 import type { Gym } from "../schemas/gym.schema.js";
 import { getPublicGyms } from "./gym.service.js";
-
-// ISO 8601 allows a year 0, which PostgreSQL rejects.
-const sortKeySchema = z.tuple([z.iso.datetime({ precision: 3 }).startsWith("2"), idSchema]);
 
 /** Returns the public gyms that the user saved, most recently saved first. */
 export async function listSavedGyms(
@@ -19,19 +16,20 @@ export async function listSavedGyms(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Gym>> {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const isAfterCursor =
-    sortKey && sql`(${savedGyms.createdAt}, ${savedGyms.gymId}) < (${sortKey[0]}, ${sortKey[1]})`;
+  const { isAfterCursor, order } = buildTimePaging(
+    { time: savedGyms.createdAt, id: savedGyms.gymId, direction: "desc" },
+    cursor,
+  );
   const rows = await dependencies.database
     .select({ gymId: savedGyms.gymId, createdAt: savedGyms.createdAt })
     .from(savedGyms)
     .innerJoin(gyms, eq(gyms.id, savedGyms.gymId))
     .where(and(eq(savedGyms.userId, userId), isGymPublic, isAfterCursor))
-    .orderBy(desc(savedGyms.createdAt), desc(savedGyms.gymId))
+    .orderBy(order)
     .limit(limit + 1);
   const { items: gymIds, nextCursor } = buildPage(rows, limit, {
     getItem: (row) => row.gymId,
-    getSortKey: (row) => [row.createdAt.toISOString(), row.gymId],
+    getSortKey: (row) => [row.createdAt.getTime(), row.gymId],
   });
   return { items: await getPublicGyms(dependencies, gymIds), nextCursor };
 }

@@ -4,6 +4,7 @@ import { blocks, reports } from "../../src/db/schema/moderation.js";
 import { rateLimits } from "../../src/db/schema/rate-limits.js";
 import { getPhotoKeys } from "../../src/domain/photo-keys.js";
 import { dumpDatabase } from "../support/database-dump.js";
+import { runConcurrently } from "../support/run-concurrently.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
 const {
@@ -54,15 +55,13 @@ describe("DELETE /me", () => {
     await database
       .insert(blocks)
       .values({ blockerId: otherGym.ownerId, blockedUserId: userId, createdAt });
-    await database
-      .insert(reports)
-      .values({
-        reporterId: userId,
-        targetType: "gym",
-        targetId: otherGym.id,
-        reason: "spam",
-        createdAt,
-      });
+    await database.insert(reports).values({
+      reporterId: userId,
+      targetType: "gym",
+      targetId: otherGym.id,
+      reason: "spam",
+      createdAt,
+    });
     await client.put(`/me/saved-gyms/${otherGym.id}`, { token });
     await client.post("/auth/request-code", { body: { email, locale: "en" } });
     const userValues = [
@@ -143,7 +142,7 @@ describe("DELETE /me", () => {
   });
 
   it("keeps a rating exact when 8 owners who reviewed each other are deleted concurrently", async () => {
-    const owners = await Promise.all(Array.from({ length: 8 }, () => createUser()));
+    const owners = await runConcurrently(8, () => createUser());
     const ownedGyms = await Promise.all(owners.map(({ id }) => createGym({ ownerId: id })));
     const keptGym = await createGym();
     await createReview({ gymId: keptGym.id, rating: 2 });

@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { gyms } from "../../src/db/schema/gyms.js";
 import { NON_PUBLIC_GYMS } from "../support/non-public-gyms.js";
+import { runConcurrently } from "../support/run-concurrently.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
 const { client, clock, database, createUser, createGym, createClassSession } = await setUpTestApp();
@@ -25,8 +26,8 @@ describe("PUT /me/saved-gyms/:gymId", () => {
     const { token } = await createUser();
     const gym = await createGym();
 
-    const responses = await Promise.all(
-      Array.from({ length: 5 }, () => client.put(`/me/saved-gyms/${gym.id}`, { token })),
+    const responses = await runConcurrently(5, () =>
+      client.put(`/me/saved-gyms/${gym.id}`, { token }),
     );
 
     expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204, 204]);

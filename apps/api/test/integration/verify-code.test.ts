@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { users } from "../../src/db/schema/users.js";
 import { sendCode } from "../../src/services/email-code.service.js";
+import { runConcurrently } from "../support/run-concurrently.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 import { createSignInRequests, EMAIL } from "../support/sign-in-requests.js";
 
@@ -12,7 +13,7 @@ function getIncorrectCode(code: string) {
 }
 
 function verifyConcurrently(code: string, requestCount: number) {
-  return Promise.all(Array.from({ length: requestCount }, () => verifyCode(code)));
+  return runConcurrently(requestCount, () => verifyCode(code));
 }
 
 function convertDigits(code: string, digits: string) {
