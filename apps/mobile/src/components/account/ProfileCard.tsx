@@ -9,6 +9,7 @@ import { Tag, TagGroup } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { useCoachProfile } from "@/hooks/coach-profile/use-coach-profile";
 import { useListings } from "@/hooks/listing/use-listings";
+import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import type { User } from "@/types/api.generated";
 
 interface ProfileCardProps {
@@ -19,27 +20,30 @@ interface ProfileCardProps {
 export function ProfileCard({ user, onEditName }: ProfileCardProps): ReactNode {
   const { t } = useTranslation();
   const { displayName } = user;
+  const isNarrow = useIsNarrow();
+  const roleTags = <RoleTags isModerator={user.isModerator} />;
   return (
     <Card>
       <Row gap="md">
         {displayName ? (
-          <Avatar name={displayName} size="medium" />
+          <Avatar name={displayName} size={isNarrow ? "small" : "medium"} />
         ) : (
           <IconTile icon="person-outline" />
         )}
         <Column fill gap="sm">
           <Column>
-            <Text variant="section" numberOfLines={2}>
+            <Text variant={isNarrow ? "cardTitle" : "section"} numberOfLines={2}>
               {displayName ?? t("account.addName")}
             </Text>
             <Text variant="caption" color="secondaryText" numberOfLines={1}>
               {user.email}
             </Text>
           </Column>
-          <RoleTags isModerator={user.isModerator} />
+          {!isNarrow && roleTags}
         </Column>
         <IconButton icon="pencil" label={t("account.editName")} onPress={onEditName} />
       </Row>
+      {isNarrow && roleTags}
     </Card>
   );
 }

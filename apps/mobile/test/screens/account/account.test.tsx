@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { STORAGE_KEYS } from "@/lib/stored-value";
 import { buildErrorResponse } from "../../fakes/fake-api";
+import { buildCoachProfile, buildLinkedGym } from "../../support/coach-profile-builders";
 import { buildGym, buildPage, buildReview } from "../../support/gym-builders";
+import { buildDraft, buildListing } from "../../support/listing-builders";
 import { advanceTimers, renderApp } from "../../support/render-app";
 import { renderGymDetail } from "../../support/render-gym-detail";
 import {
@@ -37,6 +39,27 @@ describe("Account", () => {
     await screen.findByText("Salma");
 
     expect(screen.queryAllByText("Moderation")).toHaveLength(rowCount);
+  });
+
+  it("summarises three listings as 1 published, 2 drafts", async () => {
+    const account = buildUser();
+    const api = createSignInApi(account);
+    api.setResponse("GET /me/gyms", buildPage([buildDraft(), buildListing(), buildDraft()]));
+
+    await renderAccount(account, api);
+
+    expect(await screen.findByText("1 published, 2 drafts")).toBeOnTheScreen();
+  });
+
+  it("does not count a pending invitation among a coach's gyms", async () => {
+    const account = buildUser();
+    const api = createSignInApi(account);
+    const gyms = [buildLinkedGym({ status: "active" }), buildLinkedGym({ status: "invited" })];
+    api.setResponse("GET /me/coach-profile", buildCoachProfile({ gyms }));
+
+    await renderAccount(account, api);
+
+    expect(await screen.findByText("Coaching at 1 gym")).toBeOnTheScreen();
   });
 
   it("shows the display name after it is edited", async () => {
