@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Footer } from "@/components/ui/Footer";
+import { Notice } from "@/components/ui/Notice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useToasts } from "@/context/toast-context";
 import { formatWhatsappNumber } from "@/domain/whatsapp-number";
@@ -62,6 +63,14 @@ export function CoachProfileForm({ profile }: { profile: CoachProfile | null }):
         <CoachProfileFields control={form.control} />
       </ScrollContent>
       <Footer>
+        {/* Chips take no focus, so their error can be scrolled out of view. */}
+        {form.formState.errors.sports && (
+          <Notice
+            tone="danger"
+            icon="alert-circle"
+            title={t("coachProfile.editor.sportsMissing")}
+          />
+        )}
         <ErrorNotice error={formError} />
         <Button
           label={t("coachProfile.editor.save")}

@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Column, Row } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
 import { useToasts } from "@/context/toast-context";
 import { useAcceptInvitation, useDeclineInvitation } from "@/hooks/coach-profile/use-gym-coaches";
 import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
@@ -21,7 +22,7 @@ import { MergeSheet } from "./MergeSheet";
 /** A coach's open invitation, for the gym's owner to answer. */
 export function InvitationCard({ gymId, coach }: { gymId: string; coach: GymCoach }): ReactNode {
   const { t } = useTranslation();
-  const { formatDetails, formatList } = useFormatters();
+  const { formatList } = useFormatters();
   const navigation = useNavigation();
   const { showSuccess, showError } = useToasts();
   const runConfirmedAction = useConfirmedAction();
@@ -53,12 +54,15 @@ export function InvitationCard({ gymId, coach }: { gymId: string; coach: GymCoac
       <ListRow
         leading={<Avatar name={name} photoUrl={coach.photo?.thumbnailUrl} />}
         title={name}
-        subtitle={formatDetails([
-          formatList(coach.sports.map((sport) => t(`common.sports.${sport}`))),
-          coach.experienceYears > 0 && t("coach.experience", { count: coach.experienceYears }),
-        ])}
+        subtitle={formatList(coach.sports.map((sport) => t(`common.sports.${sport}`)))}
         onPress={() => navigation.navigate("CoachDetail", { coachId: coach.id })}
-      />
+      >
+        {coach.experienceYears > 0 && (
+          <Text variant="caption" color="secondaryText">
+            {t("coach.experience", { count: coach.experienceYears })}
+          </Text>
+        )}
+      </ListRow>
       <Column gap="md" style={styles.content}>
         {claimedCoach && (
           <Notice
