@@ -25,7 +25,6 @@ const linkedGymSchema = z
   .object({
     ...gymSummarySchema.shape,
     ...coachLinkSchema.shape,
-    sports: z.array(sportSchema),
     isPublic: z.boolean(),
   })
   .openapi("LinkedGym");

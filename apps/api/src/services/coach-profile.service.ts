@@ -45,7 +45,6 @@ export async function getCoachProfile(
           {
             ...buildGymSummaryFields(config.publicBaseUrl),
             ...COACH_LINK_FIELDS,
-            sports: gyms.sports,
             isPublic: isGymPublic,
           },
           sql`from ${gymCoaches} join ${gyms} on ${gyms.id} = ${gymCoaches.gymId}
