@@ -87,6 +87,13 @@ describe("caching and compression", () => {
     expect(JSON.parse(gunzipSync(response.bytes).toString()).description).toBe(gym.description);
   });
 
+  it("compresses a response that JavaScript serialized, and keeps its Content-Type", async () => {
+    const response = await client.get("/governorates", { headers: { "Accept-Encoding": "gzip" } });
+
+    expect(response.headers.get("Content-Type")).toBe("application/json");
+    expect(JSON.parse(gunzipSync(response.bytes).toString()).items).toHaveLength(27);
+  });
+
   it.each(["identity", "gzip;q=0"])("does not compress for Accept-Encoding: %s", async (value) => {
     const response = await client.get("/governorates", { headers: { "Accept-Encoding": value } });
 
