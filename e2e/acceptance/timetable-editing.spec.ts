@@ -63,7 +63,7 @@ test("34 classes get a Ramadan timetable in at most 8 taps", async ({ api, app, 
     api.clock.setTime("2027-02-09T23:00:00+02:00");
     await app.openApp();
 
-    await page.getByText("Late sparring until 12:00 AM").click();
+    await page.getByRole("button", { name: /Live now.*Late sparring/ }).click();
 
     await expect(page.getByText("Ramadan timetable in effect")).toBeVisible();
   });
