@@ -18,7 +18,7 @@ export interface S3Config {
 }
 
 /** Every setting, including those that only the production adapters read. */
-export interface ServerConfig extends AppConfig {
+interface ServerConfig extends AppConfig {
   databaseUrl: string;
   port: number;
   smtpUrl: string;

@@ -18,10 +18,6 @@ export function getPostgresError(error: unknown): pg.DatabaseError | undefined {
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
-export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return getPostgresError(error)?.constraint === constraintName;
-}
-
 export function isDatabaseUnavailable(error: unknown): boolean {
   const postgresError = getPostgresError(error);
   if (postgresError) return UNAVAILABLE_SQLSTATE.test(postgresError.code ?? "");

@@ -1,6 +1,6 @@
 import type { ErrorBody, FieldError } from "../schemas/error.schema.js";
 
-export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 503;
+type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 503;
 
 /** A failure that the client is told about. The app translates `code`; `message` is its fallback. */
 export class ApiError extends Error {
