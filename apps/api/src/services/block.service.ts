@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, or } from "drizzle-orm";
 import { gyms } from "../db/schema/gyms.js";
 import { blocks } from "../db/schema/moderation.js";
 import { reviews } from "../db/schema/reviews.js";
@@ -19,7 +19,7 @@ export async function blockReviewer(
     .select({ userId: reviews.userId })
     .from(reviews)
     .innerJoin(gyms, eq(gyms.id, reviews.gymId))
-    .where(and(eq(reviews.id, reviewId), isGymPublic));
+    .where(and(eq(reviews.id, reviewId), or(isGymPublic, eq(gyms.ownerId, blockerId))));
   if (!review) throw createNotFoundError("review");
   if (review.userId === blockerId) {
     throw new ApiError(409, "cannot_block_self", "You cannot block yourself.");

@@ -28,15 +28,15 @@ export function ReportedContentView({ targetType, content }: ReportedContentView
   const title = isMessage ? authorName : pageName;
   const subtitle = isMessage
     ? formatDetails([content.coach && t("coach.reply"), content.gym?.name])
-    : t("moderation.queue.addedBy", { name: authorName });
+    : t("moderation.queue.account", { name: authorName });
 
   return (
-    <Column gap="sm" style={styles.frame}>
+    <Column gap="md" style={styles.frame}>
       <Row gap="md">
         <Avatar name={title} />
         <Column fill>
           <Text weight="semibold">{title}</Text>
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {subtitle}
           </Text>
         </Column>
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   photo: {
-    aspectRatio: 4 / 3,
+    aspectRatio: 3 / 2,
     borderRadius: SPACING.md,
     overflow: "hidden",
     backgroundColor: colors.input,
