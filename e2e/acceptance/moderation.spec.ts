@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { test } from "../support/acceptance-test";
 import { pressButtons } from "../support/press-buttons";
+import { submitEmailAndCode } from "../support/sign-in";
 
 const SPAM_TEXT = "Buy cheap protein from my shop today.";
 
@@ -56,9 +57,7 @@ test("a visitor signs in to report a coach's reply", async ({ api, app, page }) 
   await app.openApp({ path: `gyms/${gymId}` });
 
   await pressButtons(page, "Karim Adel", "Options for the review", "Report reply");
-  await page.getByRole("textbox", { name: "Email" }).fill(email);
-  await pressButtons(page, "Send code");
-  await page.getByLabel("Sign-in code").fill(await api.getSignInCode(email));
+  await submitEmailAndCode(page, api, email);
   await page.getByRole("radio", { name: /^Spam/ }).click();
   await pressButtons(page, "Send report", "Done");
 

@@ -5,7 +5,6 @@ import {
   idSchema,
   instantSchema,
   nullablePhotoSchema,
-  sportSchema,
 } from "./common.schema.js";
 import { gymSummarySchema } from "./gym.schema.js";
 import { reportReasonSchema, reportTargetTypeSchema } from "./report.schema.js";
@@ -64,7 +63,6 @@ export const suspensionInputSchema = z.object({ reason: reasonSchema }).openapi(
 const suspendedGymSchema = z
   .object({
     ...gymSummarySchema.shape,
-    sports: z.array(sportSchema),
     reason: z.string(),
     suspendedAt: instantSchema,
     isOwnerBanned: z.boolean(),

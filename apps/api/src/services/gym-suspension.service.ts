@@ -105,7 +105,6 @@ export async function listSuspendedGyms(
   const rows = await database
     .select({
       summary: buildGymSummaryJson(config.publicBaseUrl),
-      sports: gyms.sports,
       reason: sql<string>`${gyms.suspensionReason}`,
       suspendedAt: sql`${gyms.suspendedAt}`.mapWith(gyms.suspendedAt),
       isOwnerBanned: isNotNull(users.bannedAt).mapWith(Boolean),

@@ -23,7 +23,7 @@ export function ReportQueue(): ReactNode {
     <>
       <AccountList name="reports" query={reportsQuery} renderItem={renderReport} />
       {sanction && (
-        <Sheet isFullHeight={sanction.kind === "ban"} onClose={() => setSanction(null)}>
+        <Sheet isFullHeight onClose={() => setSanction(null)}>
           <SanctionForm sanction={sanction} onDone={() => setSanction(null)} />
         </Sheet>
       )}
