@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { getSeedId } from "../../apps/api/dev/seed/generated-values";
+import { pressButtons } from "../support/press-buttons";
 import { getStar } from "../support/review-steps";
 import { test as screenshotTest } from "../support/screenshot-test";
 
@@ -38,28 +39,24 @@ function getGymPath(gymKey: string) {
   return `gyms/${getSeedId("gym", gymKey)}`;
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).first().click();
-}
-
 async function openMyReviews(page: Page, t: TFunction) {
   await page.getByRole("tab", { name: t("common.tabs.Account") }).click();
-  await pressButton(page, t("review.mine.title"));
+  await pressButtons(page, t("review.mine.title"));
 }
 
 test("Scan and write a review", async ({ app, page, t, language, signInAs, captureState }) => {
   await signInAs("member", { path: getGymPath("nile"), device: { position: "no_fix" } });
-  await pressButton(page, t("gym.reviews.write"));
+  await pressButtons(page, t("gym.reviews.write"));
   await captureState("scan", t("visit.privacy"));
 
-  await pressButton(page, t("visit.torchOn"));
+  await pressButtons(page, t("visit.torchOn"));
   await app.scanVisitCode("current");
   await captureState("scan-checking", t("visit.checkingTitle"));
 
   await app.patchDevice({ position: "at_gym" });
   await captureState("write-empty", t("review.coachesTitle"));
 
-  await pressButton(page, t("review.submit"));
+  await pressButtons(page, t("review.submit"));
   await captureState("write-invalid", t("review.ratingRequired"));
 
   await getStar(page, "Karim Adel", 5).click();
@@ -68,27 +65,27 @@ test("Scan and write a review", async ({ app, page, t, language, signInAs, captu
   await captureState("write", t("review.draftSaved"));
 
   await app.goOffline();
-  await pressButton(page, t("review.submit"));
+  await pressButtons(page, t("review.submit"));
   await captureState("write-offline", t("common.errors.offline"));
 
   await app.goOnline();
-  await pressButton(page, t("review.submit"));
+  await pressButtons(page, t("review.submit"));
   await captureState("published", t("review.published"));
 
-  await pressButton(page, t("gym.reviews.write"));
+  await pressButtons(page, t("gym.reviews.write"));
   await app.scanVisitCode("current");
   await captureState("scan-limit", t("visit.backToGym"));
 });
 
 test("Location failures", async ({ app, page, t, signInAs, captureState }) => {
   test.slow();
-  await signInAs("member", { path: getGymPath("nile"), device: { hasLocationServices: false } });
-  await pressButton(page, t("gym.reviews.write"));
+  await signInAs("member", { path: getGymPath("nile"), device: { position: "mocked" } });
+  await pressButtons(page, t("gym.reviews.write"));
   await app.scanVisitCode("current");
 
   for (const [name, device, titleKey] of LOCATION_FAILURES) {
     await app.patchDevice(device);
-    await pressButton(page, t("common.retry"));
+    await pressButtons(page, t("common.retry"));
     await captureState(`scan-${name}`, t(titleKey));
   }
 });
@@ -96,34 +93,34 @@ test("Location failures", async ({ app, page, t, signInAs, captureState }) => {
 test("Camera, code and network failures", async ({ app, page, t, signInAs, captureState }) => {
   const device = { cameraPermission: "denied", isCameraAvailable: false } as const;
   await signInAs("member", { path: getGymPath("nile"), device });
-  await pressButton(page, t("gym.reviews.write"));
+  await pressButtons(page, t("gym.reviews.write"));
   await captureState("scan-camera-denied", t("visit.camera.deniedTitle"));
 
   await app.patchDevice({ cameraPermission: "granted" });
   await captureState("scan-camera-failed", t("visit.camera.failedTitle"));
 
   await app.patchDevice({ isCameraAvailable: true });
-  await pressButton(page, t("common.retry"));
+  await pressButtons(page, t("common.retry"));
   await app.scanVisitCode("foreign");
   await captureState("scan-foreign-code", t("visit.errors.visit_code_invalid"));
 
-  await pressButton(page, t("common.retry"));
+  await pressButtons(page, t("common.retry"));
   await app.scanVisitCode("outdated");
   await captureState("scan-old-code", t("visit.errors.visit_code_outdated"));
 
   await app.failRequests(/^\/gyms\/.+\/visits$/);
-  await pressButton(page, t("common.retry"));
+  await pressButtons(page, t("common.retry"));
   await app.scanVisitCode("current");
   await captureState("scan-server-error", t("visit.failure.title"));
 
   await app.goOffline();
-  await pressButton(page, t("common.retry"));
+  await pressButtons(page, t("common.retry"));
   await captureState("scan-offline", t("common.errors.offline"));
 });
 
 test("An owner's scan", async ({ app, page, t, signInAs, captureState }) => {
   await signInAs("owner", { path: getGymPath("nile") });
-  await pressButton(page, t("gym.reviews.write"));
+  await pressButtons(page, t("gym.reviews.write"));
   await app.scanVisitCode("current");
   await captureState("scan-owner", t("review.errors.owner_cannot_review"));
 });
@@ -136,12 +133,12 @@ test("An unused visit at a gym with an 80-character name", async ({
   captureState,
 }) => {
   await signInAs("member", { path: getGymPath("long-name") });
-  await pressButton(page, t("gym.reviews.write"));
+  await pressButtons(page, t("gym.reviews.write"));
   await app.scanVisitCode("current");
   await captureState("write-long-name", t("visit.confirmed"));
 
-  await pressButton(page, t("common.close"));
-  await pressButton(page, t("gym.reviews.write"));
+  await pressButtons(page, t("common.close"));
+  await pressButtons(page, t("gym.reviews.write"));
   await captureState("scan-continue", t("visit.continueReview"));
 
   await app.patchDevice({ cameraPermission: "blocked" });
@@ -153,11 +150,11 @@ test("My reviews", async ({ page, t, signInAs, captureState }) => {
   await openMyReviews(page, t);
   await captureState("mine", t("review.mine.publishedTitle"));
 
-  await pressButton(page, t("review.mine.editLabel", { name: "" }));
+  await pressButtons(page, t("review.mine.editLabel", { name: "Enso Jiu-Jitsu" }));
   await captureState("edit", t("review.saveChanges"));
 
-  await pressButton(page, t("common.close"));
-  await pressButton(page, t("review.mine.deleteLabel", { name: "" }));
+  await pressButtons(page, t("common.close"));
+  await pressButtons(page, t("review.mine.deleteLabel", { name: "Enso Jiu-Jitsu" }));
   await captureState("delete", t("review.mine.deleteTitle"));
 });
 
@@ -168,7 +165,7 @@ test("My reviews without data", async ({ app, page, t, signInAs, capture, captur
   await captureState("mine-error", t("common.loadFailedTitle"));
 
   await endFailure();
-  await pressButton(page, t("common.retry"));
+  await pressButtons(page, t("common.retry"));
   await captureState("mine-empty", t("review.mine.emptyMessage"));
 
   await app.stallRequests(/^\/me\/reviews$/);

@@ -1,4 +1,5 @@
 import { and, eq, inArray, notInArray, sql } from "drizzle-orm";
+import { isLinkActive } from "../db/coach-links.js";
 import type { Transaction } from "../db/database.js";
 import { coaches, gymCoaches } from "../db/schema/coaches.js";
 import { coachRatings, type ReviewRow } from "../db/schema/reviews.js";
@@ -20,7 +21,7 @@ export async function lockRatableCoaches(
   const activeCoachIds = transaction
     .select({ coachId: gymCoaches.coachId })
     .from(gymCoaches)
-    .where(and(eq(gymCoaches.gymId, review.gymId), eq(gymCoaches.status, "active")));
+    .where(and(eq(gymCoaches.gymId, review.gymId), isLinkActive));
   const ratedCoachIds = transaction
     .select({ coachId: coachRatings.coachId })
     .from(coachRatings)

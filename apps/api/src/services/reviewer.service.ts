@@ -1,4 +1,5 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
+import { isLinkActive } from "../db/coach-links.js";
 import { getOnlyRow, type Transaction } from "../db/database.js";
 import { coaches, gymCoaches } from "../db/schema/coaches.js";
 import { type GymRow, gyms } from "../db/schema/gyms.js";
@@ -18,7 +19,7 @@ export interface Reviewer {
 export function selectIsCoachAtGym(userId: string): SQL<boolean> {
   const subquery = sql`select from ${gymCoaches}
     join ${coaches} on ${coaches.id} = ${gymCoaches.coachId}
-    where ${gymCoaches.gymId} = ${gyms.id} and ${gymCoaches.status} = 'active'
+    where ${gymCoaches.gymId} = ${gyms.id} and ${isLinkActive}
       and ${coaches.userId} = ${userId}`;
   return sql`exists (${subquery})`;
 }

@@ -57,6 +57,7 @@ export function OwnReviewActions({ review, gymName }: OwnReviewActionsProps): Re
           <Button
             variant="secondary"
             size="small"
+            icon="pencil"
             label={t("common.edit")}
             accessibilityLabel={t("review.mine.editLabel", { name: gymName })}
             onPress={() => navigation.navigate("EditReview", { reviewId: review.id })}
@@ -76,4 +77,4 @@ export function OwnReviewActions({ review, gymName }: OwnReviewActionsProps): Re
   );
 }
 
-const styles = StyleSheet.create({ status: { minWidth: 88 } });
+const styles = StyleSheet.create({ status: { minWidth: 80 } });

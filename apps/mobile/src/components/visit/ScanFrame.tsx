@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-import { Row } from "@/components/ui/Stack";
+import { Column, Row } from "@/components/ui/Stack";
 import { useColors } from "@/theme/color-scheme-context";
+import { RADIUS, SPACING } from "@/theme/metrics";
 
 const MAX_FRAME_SIZE = 260;
 const CORNER_ANGLES = [0, 90, 180, 270];
@@ -12,7 +13,7 @@ const BRACKET_PATH = "M0.8 17V11A10.2 10.2 0 0 1 11 0.8H17";
 
 /** A row of the scanner's scrim with a clear square in its centre. */
 export function ScanFrame({ isChecking }: { isChecking: boolean }): ReactNode {
-  const { accent, scrim } = useColors();
+  const { accent, scrim, surface } = useColors();
   const size = Math.min(MAX_FRAME_SIZE, Math.round(useWindowDimensions().height * 0.31));
   const sideStyle = { flex: 1, backgroundColor: scrim };
 
@@ -29,7 +30,13 @@ export function ScanFrame({ isChecking }: { isChecking: boolean }): ReactNode {
           ))}
         </Svg>
         {isChecking && (
-          <ActivityIndicator size="large" color={accent} style={StyleSheet.absoluteFill} />
+          <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+            <ActivityIndicator
+              size="large"
+              color={accent}
+              style={[styles.spinner, { backgroundColor: surface }]}
+            />
+          </Column>
         )}
       </View>
       <View style={sideStyle} />
@@ -37,4 +44,7 @@ export function ScanFrame({ isChecking }: { isChecking: boolean }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  row: { pointerEvents: "none" },
+  spinner: { padding: SPACING.xxl, borderRadius: RADIUS.pill },
+});

@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
   useMutation,
@@ -32,6 +33,18 @@ function invalidateReviewQueries(queryClient: QueryClient): void {
   }
 }
 
+/** Shows a write in My reviews before the refetch ends. A null `review` removes the item. */
+function setCachedReview(queryClient: QueryClient, id: string, review: OwnReview | null): void {
+  const replaceItem = (page: OwnReviewPage): OwnReviewPage => ({
+    ...page,
+    items: page.items.flatMap((item) => (item.id === id ? (review ?? []) : item)),
+  });
+  queryClient.setQueryData<InfiniteData<OwnReviewPage>>(
+    queryKeys.account.reviews,
+    (data) => data && { ...data, pages: data.pages.map(replaceItem) },
+  );
+}
+
 export function useOwnReviews(): PagedQuery<OwnReviewPage> {
   const api = useApi();
   return useInfiniteQuery({
@@ -58,6 +71,7 @@ export function useUpdateReview(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (update) => updateReview(api, reviewId, update),
+    onSuccess: (review) => setCachedReview(queryClient, reviewId, review),
     onSettled: () => invalidateReviewQueries(queryClient),
   });
 }
@@ -67,6 +81,7 @@ export function useDeleteReview(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (reviewId) => deleteReview(api, reviewId),
+    onSuccess: (_response, reviewId) => setCachedReview(queryClient, reviewId, null),
     onSettled: () => invalidateReviewQueries(queryClient),
   });
 }

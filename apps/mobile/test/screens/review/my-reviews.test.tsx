@@ -65,6 +65,18 @@ it("says that the 30-day limit stays before deleting", async () => {
   expect(api.getRequests(`DELETE /reviews/${review.id}`)).toHaveLength(0);
 });
 
+it("removes a deleted review before the list is refetched", async () => {
+  const review = buildOwnReview(gym);
+  const { user, api } = await renderMyReviews({ reviews: [review] });
+  await user.press(await screen.findByRole("button", DELETE_BUTTON));
+  api.setResponse(`DELETE /reviews/${review.id}`, null);
+  api.withholdResponse("GET /me/reviews");
+
+  await user.press(screen.getByLabelText("Delete"));
+
+  expect(await screen.findByText("No reviews yet")).toBeOnTheScreen();
+});
+
 it("keeps the rating of a coach who left the gym when the review is edited", async () => {
   const coach = buildCoachSummary();
   const review = buildOwnReview(gym, { coachRatings: [{ coach, rating: 5, reply: null }] });

@@ -53,26 +53,23 @@ it("starts the camera on return from Settings", async () => {
 });
 
 it.each([
-  [10, "2027-01-11T16:55:00Z", 1],
-  [11, "2027-01-11T16:56:00Z", 0],
-])(
-  "after a restart %d minutes into Settings, at %s, opens %d scanners",
-  async (_minuteCount, restartTime, scannerCount) => {
-    const { api, storage, tokenStorage } = await openCameraSettings();
-    // Copied before the unmount, because a terminated app runs no cleanup.
-    const storageAtTermination = createFakeStorage(Object.fromEntries(storage.items));
-    screen.unmount();
+  ["reopens the scanner after 10", "2027-01-11T16:55:00Z", 1],
+  ["opens no scanner after 11", "2027-01-11T16:56:00Z", 0],
+])("a restart %s minutes in Settings", async (_description, restartTime, scannerCount) => {
+  const { api, storage, tokenStorage } = await openCameraSettings();
+  // Copied before the unmount, because a terminated app runs no cleanup.
+  const storageAtTermination = createFakeStorage(Object.fromEntries(storage.items));
+  screen.unmount();
 
-    await renderApp({
-      api,
-      tokenStorage,
-      storage: storageAtTermination,
-      clock: createFakeClock(restartTime),
-    });
+  await renderApp({
+    api,
+    tokenStorage,
+    storage: storageAtTermination,
+    clock: createFakeClock(restartTime),
+  });
 
-    expect(screen.queryAllByTestId("scanner")).toHaveLength(scannerCount);
-  },
-);
+  expect(screen.queryAllByTestId("scanner")).toHaveLength(scannerCount);
+});
 
 it("does not reopen a scanner that was closed after Settings", async () => {
   const { user, api, storage, tokenStorage } = await openCameraSettings();
