@@ -1,11 +1,6 @@
 import { z } from "@hono/zod-openapi";
 import { TEXT_LENGTHS } from "../domain/limits.js";
-import {
-  createPageSchema,
-  idSchema,
-  instantSchema,
-  nullablePhotoSchema,
-} from "./common.schema.js";
+import { createPageSchema, idSchema, instantSchema, nullablePhotoSchema } from "./common.schema.js";
 import { gymSummarySchema } from "./gym.schema.js";
 import { reportReasonSchema, reportTargetTypeSchema } from "./report.schema.js";
 import { plainText } from "./text.schema.js";
