@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import MapView, { type LatLng, Marker, type Provider, type Region } from "react-native-maps";
+import MapView, { type LatLng, type Provider, type Region } from "react-native-maps";
 import type { MapRegion, MapViewProps } from "@/adapters/maps";
 import type { Coordinates } from "@/domain/coordinates";
+import { ImageMarker } from "./ImageMarker";
 import { getMarkerAppearance } from "./marker-appearance";
+import { useAppendOnlyMarkers } from "./use-append-only-markers";
 
 function convertFromLatLng({ latitude, longitude }: LatLng): Coordinates {
   return { lat: latitude, lng: longitude };
@@ -37,6 +39,7 @@ export function NativeMapView({
   // Android has no map object to move or pad until `onMapReady`.
   const [isReady, setIsReady] = useState(false);
   const [targetRegion, setTargetRegion] = useState<Region | null>(null);
+  const markerEntries = useAppendOnlyMarkers(markers);
 
   useImperativeHandle(
     ref,
@@ -68,13 +71,13 @@ export function NativeMapView({
           if (action !== "marker-press") onPress?.(convertFromLatLng(coordinate));
         }}
       >
-        {markers.map((marker) => (
-          <Marker
-            key={marker.id}
+        {/* No `zIndex`: React Native applies it by reordering the map's children. */}
+        {markerEntries.map(({ key, marker }) => (
+          <ImageMarker
+            key={key}
             {...getMarkerAppearance(marker)}
             coordinate={{ latitude: marker.lat, longitude: marker.lng }}
             accessibilityLabel={marker.accessibilityLabel}
-            zIndex={marker.isSelected ? 1 : 0}
             draggable={marker.isDraggable}
             stopPropagation
             onPress={() => onMarkerPress?.(marker.id)}

@@ -22,7 +22,6 @@ const CLUSTERS = [
   { minSize: 2, image: require("../../../assets/map/cluster-2.png") },
 ];
 
-/** Markers are images, because Android redraws a marker's child view continuously or clips it. */
 export function getMarkerAppearance({ clusterSize = 1, isSelected }: MapMarker): MarkerAppearance {
   const cluster = CLUSTERS.find(({ minSize }) => clusterSize >= minSize);
   if (cluster) return { image: cluster.image, anchor: { x: 0.5, y: 0.5 } };

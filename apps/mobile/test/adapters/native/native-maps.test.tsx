@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
 import { createRef } from "react";
-import { Platform } from "react-native";
+import { Image, Platform } from "react-native";
 import LibraryMapView, { Marker } from "react-native-maps";
 import type { MapHandle, MapViewProps } from "@/adapters/maps";
 import { createNativeMaps } from "@/adapters/native/native-maps";
+import { NativeMapView } from "@/adapters/native/NativeMapView";
 
 jest.mock("expo", () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
@@ -99,4 +100,59 @@ it("reports the coordinates at which a marker drag ends", () => {
 
 it("hides Android's directions toolbar", () => {
   expect(renderMap().map).toHaveProp("toolbarEnabled", false);
+});
+
+it("draws a marker on iOS with a child image instead of the image prop", () => {
+  const { marker } = renderMap();
+
+  expect(marker.findByType(Image).props.source).toBeDefined();
+  expect(marker).not.toHaveProp("image");
+});
+
+it("draws a marker on Android with the image prop instead of a child", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+
+  const { marker } = renderMap();
+
+  expect(marker).toHaveProp("image");
+  expect(marker).toBeEmptyElement();
+});
+
+describe("the order of the map's children", () => {
+  function buildMap(ids: string[], selectedId?: string) {
+    const markers = ids.map((id) => ({
+      ...MARKER,
+      id,
+      accessibilityLabel: id,
+      isSelected: id === selectedId,
+    }));
+    return (
+      <NativeMapView
+        provider="google"
+        initialRegion={REGION}
+        markers={markers}
+        colorScheme="dark"
+      />
+    );
+  }
+
+  function getMarkerLabels() {
+    return screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.accessibilityLabel);
+  }
+
+  it("keeps the mounted markers in order and appends a new one", () => {
+    render(buildMap(["a", "b", "c"]));
+
+    screen.rerender(buildMap(["d", "c", "a"]));
+
+    expect(getMarkerLabels()).toEqual(["a", "c", "d"]);
+  });
+
+  it("appends a marker when it becomes selected", () => {
+    render(buildMap(["a", "b"]));
+
+    screen.rerender(buildMap(["a", "b"], "a"));
+
+    expect(getMarkerLabels()).toEqual(["b", "a"]);
+  });
 });
