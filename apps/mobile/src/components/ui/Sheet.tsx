@@ -8,10 +8,11 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { BackHandler, Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDiscardConfirmation } from "@/hooks/ui/use-discard-confirmation";
+import { useHardwareBack } from "@/hooks/ui/use-hardware-back";
 import { useIsOriginScreenVisible } from "@/hooks/ui/use-is-origin-screen-visible";
 import { useStableCallback } from "@/hooks/ui/use-stable-callback";
 import { createThemedStyles } from "@/theme/create-themed-styles";
@@ -19,6 +20,7 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 import { ENTER_DURATION_MS } from "@/theme/motion";
 import { SheetContext } from "./sheet-context";
 
+const OPEN_INDEX = 0;
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const ANIMATION_CONFIG = { duration: ENTER_DURATION_MS };
 
@@ -37,13 +39,20 @@ interface SheetProps {
 /** A bottom sheet that opens when it mounts and slides away when it unmounts. */
 export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
+  // The library keeps the sheet in its portal after this component unmounts, until it has closed.
+  const orphanedModalRef = useRef<BottomSheetModal>(null);
   const topInset = useSafeAreaInsets().top + SPACING.md;
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const confirmDiscard = useDiscardConfirmation();
   const isVisible = useIsOriginScreenVisible();
 
   const requestClose = useStableCallback(async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+    if (orphanedModalRef.current) orphanedModalRef.current.dismiss();
+    else if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  });
+  const handleAnimate = useStableCallback((_fromIndex: number, toIndex: number) => {
+    // The library ignores an unmount before the opening animation, such as after a double tap.
+    if (toIndex === OPEN_INDEX) orphanedModalRef.current?.dismiss();
   });
   const handleDismiss = useStableCallback(() => {
     // The library also reports the end of the animation that follows an unmount.
@@ -51,18 +60,16 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
+    orphanedModalRef.current = null;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      orphanedModalRef.current = modal;
+    };
   }, []);
 
-  useEffect(() => {
-    if (!isVisible) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, requestClose]);
+  useHardwareBack(isVisible, requestClose);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={requestClose} />,
@@ -88,6 +95,7 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
       backdropComponent={renderBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onAnimate={handleAnimate}
       onDismiss={handleDismiss}
       // By default the sheet is one accessible element, which hides its controls from VoiceOver.
       accessible={false}
@@ -106,6 +114,8 @@ function Container({ children }: PropsWithChildren): ReactNode {
   return (
     <View
       aria-hidden={!isVisible}
+      // VoiceOver skips only the siblings of a modal view, and the screens are this view's siblings.
+      accessibilityViewIsModal={isVisible}
       style={[StyleSheet.absoluteFill, styles.container, !isVisible && styles.hidden]}
     >
       {children}

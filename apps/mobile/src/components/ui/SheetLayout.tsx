@@ -1,14 +1,12 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type ViewProps } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_MARGIN, SPACING } from "@/theme/metrics";
 import { Footer } from "./Footer";
 import { IconButton } from "./IconButton";
 import { ScrollContent } from "./ScrollContent";
 import { useSheetState } from "./sheet-context";
+import { SheetScrollView } from "./SheetScrollView";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 
@@ -35,8 +33,6 @@ export function SheetLayout({
 }: SheetLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { isFullHeight, requestClose, setHasUnsavedChanges } = useSheetState();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const bottomInset = useSafeAreaInsets().bottom;
 
   useEffect(
     () => setHasUnsavedChanges(hasUnsavedChanges),
@@ -73,18 +69,16 @@ export function SheetLayout({
       </Column>
     );
   }
-  // The sheet follows the height of its content, so this padding lifts it above the keyboard.
-  const paddingBottom = Math.max(keyboardHeight, bottomInset) + SPACING.md;
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <SheetScrollView>
       <Column {...dialogProps}>
         {header}
-        <Column gap="lg" style={[styles.content, { paddingBottom }]}>
+        <Column gap="lg" style={styles.content}>
           {children}
           {footer && <Column gap="sm">{footer}</Column>}
         </Column>
       </Column>
-    </BottomSheetScrollView>
+    </SheetScrollView>
   );
 }
 
