@@ -58,6 +58,9 @@ export function Text({
           textAlign: TEXT_ALIGNMENTS[align === "script" ? scriptSide : align],
           writingDirection,
         },
+        // Layout can round a frame to just under its line height, which no font size would then fit:
+        // iOS falls back to 4 points.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     >
