@@ -36,6 +36,8 @@ export const GYM_RECORDS = readRecords("gyms.tsv", {
   /** The `gym` column of the other files refers to this. */
   key: z.string(),
   name: z.string(),
+  /** The owner's display name. */
+  owner: z.string(),
   sports: sportsSchema,
   district: z.string(),
   address: z.string(),

@@ -9,7 +9,6 @@ import { generateVisitCodeSecret } from "../../src/domain/visit-code.js";
 import { getFictionalWhatsappNumber, getSeedId } from "./generated-values.js";
 import { CLASS_RECORDS, GYM_RECORDS, type GymRecord } from "./seed-data.js";
 import { SEED_PHOTOS } from "./seed-photos.js";
-import { getOwnerName } from "./seed-users.js";
 
 const STALE_TIMETABLE_GYM_KEY = "ahram";
 
@@ -28,7 +27,7 @@ function buildGymRow(record: GymRecord, index: number, now: Date): typeof gyms.$
   const ramadanDates = hasRamadanTimetable ? getRamadanDates(getCairoDate(now)) : undefined;
   return {
     id: getSeedId("gym", key),
-    ownerId: getSeedId("user", getOwnerName(key)),
+    ownerId: getSeedId("user", record.owner),
     name,
     searchName: normalizeSearchText(name),
     description,

@@ -17,14 +17,8 @@ export const TEST_ACCOUNT_NAMES = {
   moderator: "Dina Moussa",
 };
 
-const TEST_OWNER_GYM_KEYS = ["nile", "nile-october"];
-
 export function getSeedEmail(account: string): string {
   return `${account}@gawla.test`;
-}
-
-export function getOwnerName(gymKey: string): string {
-  return TEST_OWNER_GYM_KEYS.includes(gymKey) ? TEST_ACCOUNT_NAMES.owner : `Owner of ${gymKey}`;
 }
 
 export async function seedUsers(transaction: Transaction, now: Date): Promise<void> {
@@ -35,7 +29,7 @@ export async function seedUsers(transaction: Transaction, now: Date): Promise<vo
   // A later entry replaces an earlier one with the same name, so the test logins come last.
   const accountsByName = new Map([
     ...reviewerNames.map((name, index) => [name, `reviewer${index + 1}`] as const),
-    ...GYM_RECORDS.map(({ key }) => [getOwnerName(key), `owner.${key}`] as const),
+    ...GYM_RECORDS.map(({ key, owner }) => [owner, `owner.${key}`] as const),
     ...COACH_PROFILE_RECORDS.map(({ name, account }) => [name, account] as const),
     ...Object.entries(TEST_ACCOUNT_NAMES).map(([account, name]) => [name, account] as const),
   ]);

@@ -34,13 +34,13 @@ export const PRIVACY_TEXTS: Record<Locale, LegalText> = {
         items: [
           "A review shows your display name, ratings and text, the month of the visit, and whether it was edited. The gym’s owner also gets it by email when you post it.",
           "Published gyms, coach profiles and replies are public, including their WhatsApp numbers.",
-          "No other user sees your email address, your position or the time of your visit. Nobody is told that you reported or blocked them.",
+          "No other user sees your email address, your position or the time of your visit. Nobody is told that you reported or blocked them, and moderators do not see who sent a report.",
         ],
       },
       {
         heading: "On your phone",
         items: [
-          "The app keeps your sign-in token, settings, filters and last “Near me” position, unsent review drafts, which gyms you opened today, and a copy of what you loaded so that it works offline.",
+          "The app keeps your sign-in token, settings, filters and last “Near me” position, unsent drafts, which gyms you opened today, and a copy of what you loaded so that it works offline.",
           "The camera only reads visit codes. No picture from it is stored or sent.",
         ],
       },
@@ -92,13 +92,13 @@ export const PRIVACY_TEXTS: Record<Locale, LegalText> = {
         items: [
           "يظهر في التقييم اسمك الظاهر ودرجاتك ونصّك وشهر الزيارة وما إذا كان معدَّلًا. ويصل إلى صاحب الصالة بالبريد عند نشره.",
           "الصالات المنشورة وملفات المدربين والردود متاحة للجميع، ومعها أرقام واتساب.",
-          "لا يرى أي مستخدم آخر بريدك أو موقعك أو وقت زيارتك. ولا نخبر أحدًا بأنك أبلغت عنه أو حظرته.",
+          "لا يرى أي مستخدم آخر بريدك أو موقعك أو وقت زيارتك. ولا نخبر أحدًا بأنك أبلغت عنه أو حظرته، ولا يرى المشرفون صاحب البلاغ.",
         ],
       },
       {
         heading: "على هاتفك",
         items: [
-          "يحفظ التطبيق رمز تسجيل الدخول والإعدادات والفلاتر وآخر موقع لخاصية «قريب مني»، ومسودات التقييمات، والصالات التي فتحتها اليوم، ونسخة مما حمّلته ليعمل بدون إنترنت.",
+          "يحفظ التطبيق رمز تسجيل الدخول والإعدادات والفلاتر وآخر موقع لخاصية «قريب مني»، والمسودات التي لم ترسلها، والصالات التي فتحتها اليوم، ونسخة مما حمّلته ليعمل بدون إنترنت.",
           "تُستخدم الكاميرا لقراءة كود الزيارة فقط، ولا نحفظ أو نرسل أي صورة منها.",
         ],
       },
