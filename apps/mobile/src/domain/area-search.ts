@@ -3,7 +3,7 @@ import { normalizeDigits } from "./typed-input";
 
 const MAX_MATCH_COUNT = 30;
 
-export interface AreaMatch {
+interface AreaMatch {
   governorate: Governorate;
   /** Null when the governorate itself matched. */
   district: District | null;

@@ -22,3 +22,7 @@ export function getDayOfWeek(date: string): number {
 export function getNextDate(today: string, dayOfWeek: number): string {
   return addDays(today, (dayOfWeek - getDayOfWeek(today) + 7) % 7);
 }
+
+export function getYear(date: string): number {
+  return new Date(date).getUTCFullYear();
+}

@@ -2,7 +2,7 @@ import type { Coordinates } from "./coordinates";
 import type { Language } from "./language";
 
 /** Opens the chat in WhatsApp, or on the web where it is not installed. */
-export function buildWhatsAppUrl(e164Number: string, greeting: string): string {
+export function buildWhatsappUrl(e164Number: string, greeting: string): string {
   return `https://wa.me/${e164Number.replace("+", "")}?text=${encodeURIComponent(greeting)}`;
 }
 

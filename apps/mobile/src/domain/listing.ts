@@ -8,6 +8,10 @@ export type ListingState = GymStatus | "suspended";
 export const SETUP_STEPS = ["details", "pin", "photos", "timetable"] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
+/** A screen of one gym that its owner can open. */
+export type ListingLink =
+  SetupStep | "coaches" | "closures" | "dashboard" | "visitCode" | "publicPage";
+
 export function getListingState(listing: Listing): ListingState {
   return listing.suspensionReason === null ? listing.status : "suspended";
 }

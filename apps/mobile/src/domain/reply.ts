@@ -1,5 +1,3 @@
-export const MAX_REPLY_LENGTH = 1000;
-
 /** An owner replies to a review of the gym, and a coach to a rating of themselves. */
 export interface ReplyTarget {
   author: "owner" | "coach";

@@ -1,19 +1,12 @@
-import type { ClassSession, TimetableKind } from "@/types/api.generated";
+import type { ClassSession } from "@/types/api.generated";
 import { MINUTES_PER_DAY } from "./cairo-time";
-import type { TimeRange } from "./class-form";
-import type { GymSchedule } from "./timetable";
+import type { TimeRange } from "./class-draft";
 
 /** The classes that share a title and a time. */
 export interface ClassGroup extends TimeRange {
   key: string;
   title: string;
   daysOfWeek: number[];
-}
-
-export function getTimetable(schedule: GymSchedule, timetableKind: TimetableKind): ClassSession[] {
-  return schedule.classSessions.filter(
-    (classSession) => classSession.timetableKind === timetableKind,
-  );
 }
 
 export function crossesMidnight({ startMin, endMin }: TimeRange, shiftMin: number): boolean {

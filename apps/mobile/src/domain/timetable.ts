@@ -44,14 +44,19 @@ export function getTimetableKind(schedule: GymSchedule, date: string): Timetable
   return ramadanStartDate <= date && date <= ramadanEndDate ? "ramadan" : "regular";
 }
 
+export function getTimetable(schedule: GymSchedule, timetableKind: TimetableKind): ClassSession[] {
+  return schedule.classSessions.filter(
+    (classSession) => classSession.timetableKind === timetableKind,
+  );
+}
+
 /** Returns one weekday of one timetable, by start time. */
 export function getWeekdayClassSessions(
-  classSessions: readonly ClassSession[],
+  schedule: GymSchedule,
   timetableKind: TimetableKind,
   dayOfWeek: number,
 ): ClassSession[] {
-  return classSessions
-    .filter((classSession) => classSession.timetableKind === timetableKind)
+  return getTimetable(schedule, timetableKind)
     .filter((classSession) => classSession.dayOfWeek === dayOfWeek)
     .sort((first, second) => first.startMin - second.startMin || first.endMin - second.endMin);
 }
@@ -60,7 +65,7 @@ export function getWeekdayClassSessions(
 export function getClassSessionsOnDate(schedule: GymSchedule, date: string): ClassSession[] {
   if (findClosure(schedule, date)) return [];
   const timetableKind = getTimetableKind(schedule, date);
-  return getWeekdayClassSessions(schedule.classSessions, timetableKind, getDayOfWeek(date));
+  return getWeekdayClassSessions(schedule, timetableKind, getDayOfWeek(date));
 }
 
 export function isLive({ classSession, date }: ClassOccurrence, now: CairoTime): boolean {
@@ -110,7 +115,7 @@ export function getTimetableDay(
 ): TimetableDay {
   const date = getNextDate(today, dayOfWeek);
   if (timetableKind !== null && timetableKind !== getTimetableKind(schedule, date)) {
-    const classSessions = getWeekdayClassSessions(schedule.classSessions, timetableKind, dayOfWeek);
+    const classSessions = getWeekdayClassSessions(schedule, timetableKind, dayOfWeek);
     return { dayOfWeek, date: null, isClosed: false, classSessions };
   }
   return {

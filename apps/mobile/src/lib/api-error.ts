@@ -35,3 +35,10 @@ export function isNotFoundError(error: unknown): boolean {
 export function isServerError(error: unknown): boolean {
   return error instanceof ApiError && error.status !== null && error.status >= 500;
 }
+
+export function hasErrorCode<Code extends string>(
+  error: unknown,
+  ...codes: Code[]
+): error is ApiError & { code: Code } {
+  return error instanceof ApiError && codes.some((code) => code === error.code);
+}

@@ -9,7 +9,7 @@ const CLUSTER_RADIUS = 52;
 const MAX_CLUSTER_ZOOM = 18;
 
 /** A single gym, whose `id` is the gym's, or a cluster of several. */
-export interface GymCluster extends GymMarker {
+interface GymCluster extends GymMarker {
   gymCount: number;
   /** The region in which a cluster splits. Null for a single gym. */
   expandedRegion: MapRegion | null;

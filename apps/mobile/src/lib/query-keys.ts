@@ -47,7 +47,6 @@ export const queryKeys = {
     listingList: ["account", "listings", "list"],
     listing: (gymId: string) => ["account", "listings", "detail", gymId] as const,
     listingCoaches: (gymId: string) => ["account", "listings", "coaches", gymId] as const,
-    listingReviews: (gymId: string) => ["account", "listings", "reviews", gymId] as const,
     statistics: (gymId: string, dayCount: number) =>
       ["account", "listings", "statistics", gymId, dayCount] as const,
     visitCode: (gymId: string) => ["account", "visitCode", gymId] as const,

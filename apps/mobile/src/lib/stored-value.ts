@@ -11,7 +11,6 @@ export const STORAGE_KEYS = {
   reviewDrafts: "gawla.reviewDrafts",
   pendingScan: "gawla.pendingScan",
   pendingPhotoSelection: "gawla.pendingPhotoSelection",
-  lastClassValues: "gawla.lastClassValues",
 } as const;
 
 type StorageKey = (typeof STORAGE_KEYS)[keyof typeof STORAGE_KEYS];

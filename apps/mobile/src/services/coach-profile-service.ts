@@ -23,7 +23,7 @@ export function saveCoachProfile(api: ApiClient, body: CoachProfileInput): Promi
 }
 
 export function replaceCoachPhoto(api: ApiClient, jpegBytes: ArrayBuffer): Promise<CoachProfile> {
-  return readBody(api.PUT("/me/coach-profile/photo", { ...buildPhotoRequestOptions(jpegBytes) }));
+  return readBody(api.PUT("/me/coach-profile/photo", buildPhotoRequestOptions(jpegBytes)));
 }
 
 export function removeCoachPhoto(api: ApiClient): Promise<CoachProfile> {

@@ -1,11 +1,11 @@
 import { readBody, type ApiClient } from "@/lib/api-client";
 import type { Photo } from "@/types/api.generated";
 
-interface PhotoRequestOptions {
+type PhotoRequestOptions = {
   body: string;
   bodySerializer: () => ArrayBuffer;
   headers: Record<string, string>;
-}
+};
 
 /** The generated type of a binary body is `string`, so the serializer supplies the bytes. */
 export function buildPhotoRequestOptions(jpegBytes: ArrayBuffer): PhotoRequestOptions {

@@ -1,5 +1,5 @@
-import { readBody, type ApiClient } from "@/lib/api-client";
-import type { Governorate, TimeZone } from "@/types/api.generated";
+import { type ApiClient, readBody } from "@/lib/api-client";
+import type { Governorate, RamadanDates, TimeZone } from "@/types/api.generated";
 
 export function fetchHealth(api: ApiClient): Promise<unknown> {
   return readBody(api.GET("/health"));
@@ -12,4 +12,8 @@ export async function fetchGovernorates(api: ApiClient): Promise<Governorate[]> 
 
 export function fetchTimeZone(api: ApiClient): Promise<TimeZone> {
   return readBody(api.GET("/time-zone"));
+}
+
+export function fetchRamadanDates(api: ApiClient): Promise<RamadanDates> {
+  return readBody(api.GET("/ramadan-dates"));
 }

@@ -8,10 +8,6 @@ import type {
   TimetableShift,
 } from "@/types/api.generated";
 
-export function fetchRamadanDates(api: ApiClient): Promise<RamadanDates> {
-  return readBody(api.GET("/ramadan-dates"));
-}
-
 export async function confirmTimetable(api: ApiClient, gymId: string): Promise<void> {
   await readBody(
     api.POST("/gyms/{id}/timetable-confirmation", { params: { path: { id: gymId } } }),

@@ -1,10 +1,5 @@
-import {
-  createClassDraft,
-  createClassSchema,
-  findRepeats,
-  moveTimeRange,
-  type ClassFormValues,
-} from "@/domain/class-form";
+import { createClassDraft, findRepeats, moveTimeRange } from "@/domain/class-draft";
+import { type ClassFormValues, createClassSchema } from "@/domain/forms/class-form";
 import { createI18n } from "@/i18n/create-i18n";
 import type { ClassSession } from "@/types/api.generated";
 import { buildClassSession, MONDAY, TUESDAY } from "../support/gym-builders";

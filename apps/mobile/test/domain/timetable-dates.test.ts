@@ -1,4 +1,5 @@
-import { createClosureSchema, getEidSuggestion } from "@/domain/timetable-dates";
+import { createClosureSchema } from "@/domain/forms/timetable-forms";
+import { getEidSuggestion } from "@/domain/timetable-dates";
 import { createI18n } from "@/i18n/create-i18n";
 
 const RAMADAN_DATES = { startDate: "2027-02-08", endDate: "2027-03-08" };

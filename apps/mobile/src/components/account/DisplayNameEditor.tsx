@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { SheetLayout } from "@/components/ui/SheetLayout";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { useToasts } from "@/context/toast-context";
 import { useDisplayNameForm } from "@/hooks/account/use-display-name-form";
 import { DisplayNameField } from "./DisplayNameField";
@@ -20,16 +19,7 @@ export function DisplayNameEditor({ onSaved }: { onSaved: () => void }): ReactNo
     <SheetLayout
       title={t("account.editName")}
       hasUnsavedChanges={form.isDirty}
-      footer={
-        <>
-          <ErrorNotice error={form.formError} />
-          <Button
-            label={t("common.save")}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton submission={form} label={t("common.save")} />}
     >
       <DisplayNameField form={form} />
     </SheetLayout>

@@ -1,23 +1,20 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/ui/Stack";
+import { TextLink } from "@/components/ui/TextLink";
 import { useDependencies } from "@/context/dependencies-context";
 import { useToasts } from "@/context/toast-context";
 import { CODE_LENGTH } from "@/domain/sign-in-code";
 import { isolateLeftToRight } from "@/domain/text-script";
 import { useRemainingSeconds } from "@/hooks/auth/use-remaining-seconds";
-import { useRequestCode, useVerifyCode, type SentCode } from "@/hooks/auth/use-sign-in";
+import { type SentCode, useRequestCode, useVerifyCode } from "@/hooks/auth/use-sign-in";
 import { useErrorTranslator } from "@/hooks/ui/use-error-translator";
-import { hasErrorCode } from "@/lib/error-code";
+import { hasErrorCode } from "@/lib/api-error";
 import { SPACING } from "@/theme/metrics";
 import type { User } from "@/types/api.generated";
 import { CodeInput } from "./CodeInput";
 import { SignInStepLayout } from "./SignInStepLayout";
 import { SignInErrorNotice, SignInSubmitButton } from "./SignInSubmitButton";
-import { TextLink } from "./TextLink";
-
-/** The errors after which the same code cannot succeed. */
-const CODE_REJECTIONS = ["code_incorrect", "code_expired", "account_banned"];
 
 interface CodeStepProps {
   sentCode: SentCode;
@@ -25,8 +22,9 @@ interface CodeStepProps {
   onSignedIn: (user: User) => void;
 }
 
+/** True for an error after which the same code cannot succeed. */
 function isCodeRejection(error: Error | null): boolean {
-  return CODE_REJECTIONS.some((errorCode) => hasErrorCode(error, errorCode));
+  return hasErrorCode(error, "code_incorrect", "code_expired", "account_banned");
 }
 
 export function CodeStep({ sentCode, onChangeEmail, onSignedIn }: CodeStepProps): ReactNode {

@@ -5,8 +5,7 @@ import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Notice } from "@/components/ui/Notice";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { useFormatters } from "@/i18n/use-formatters";
-import { isConnectionError, isServerError } from "@/lib/api-error";
-import { hasErrorCode } from "@/lib/error-code";
+import { hasErrorCode, isConnectionError, isServerError } from "@/lib/api-error";
 
 interface SignInSubmitButtonProps {
   label: string;

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { TextLink } from "@/components/ui/TextLink";
 import { LEGAL_PAGES, useOpenLegalPage } from "@/hooks/account/use-open-legal-page";
 import { SPACING } from "@/theme/metrics";
-import { TextLink } from "./TextLink";
 
 export function TermsNotice(): ReactNode {
   const { t } = useTranslation();

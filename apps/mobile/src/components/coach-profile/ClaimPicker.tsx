@@ -4,10 +4,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Selectable } from "@/components/ui/Selectable";
 import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { describeClaimableCoach } from "@/domain/coach-links";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import type { ClaimableCoach } from "@/types/api.generated";
-import { describeClaimableCoach } from "./describe-claimable-coach";
 
 interface ClaimPickerProps {
   coaches: readonly ClaimableCoach[];

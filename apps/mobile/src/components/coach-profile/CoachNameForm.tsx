@@ -2,13 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SheetLayout } from "@/components/ui/SheetLayout";
+import { SubmitButton } from "@/components/ui/SubmitButton";
+import { createCoachNameSchema } from "@/domain/forms/coach-forms";
 import { useFormSubmission } from "@/hooks/ui/use-form-submission";
 import type { CoachNameInput } from "@/types/api.generated";
-import { createCoachNameSchema } from "./coach-form-schemas";
 
 interface CoachNameFormProps {
   title: string;
@@ -29,18 +28,13 @@ export function CoachNameForm({
     resolver: zodResolver(createCoachNameSchema(t)),
     defaultValues: { name: initialName },
   });
-  const { submitForm, isSubmitting, formError } = useFormSubmission(form, onSave);
+  const submission = useFormSubmission(form, onSave);
 
   return (
     <SheetLayout
       title={title}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <>
-          <ErrorNotice error={formError} />
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton submission={submission} label={submitLabel} />}
     >
       <FormTextField
         control={form.control}
@@ -50,7 +44,7 @@ export function CoachNameForm({
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
     </SheetLayout>
   );

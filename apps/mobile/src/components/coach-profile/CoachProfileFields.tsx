@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { Controller, type Control } from "react-hook-form";
+import { type Control, Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { SportsField } from "@/components/listing/SportsField";
-import { WhatsappField } from "@/components/listing/WhatsappField";
+import { SportsField } from "@/components/fields/SportsField";
+import { WhatsappField } from "@/components/fields/WhatsappField";
 import { FormTextField } from "@/components/ui/FormTextField";
-import type { CoachProfileValues } from "@/hooks/coach-profile/use-coach-profile-draft";
+import { type CoachProfileValues, MAX_BIO_LENGTH } from "@/domain/forms/coach-forms";
 import type { CoachProfileInput } from "@/types/api.generated";
-import { MAX_BIO_LENGTH } from "./coach-form-schemas";
 
 interface CoachProfileFieldsProps {
   control: Control<CoachProfileValues, unknown, CoachProfileInput>;

@@ -1,14 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
-import { Footer } from "@/components/ui/Footer";
-import { Notice } from "@/components/ui/Notice";
+import { FormFooter } from "@/components/ui/FormFooter";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useToasts } from "@/context/toast-context";
+import { createCoachProfileSchema } from "@/domain/forms/coach-forms";
 import { formatWhatsappNumber } from "@/domain/whatsapp-number";
 import { useCurrentUser } from "@/hooks/auth/use-current-user";
 import { useSaveCoachProfile } from "@/hooks/coach-profile/use-coach-profile";
@@ -16,7 +14,6 @@ import { useCoachProfileDraft } from "@/hooks/coach-profile/use-coach-profile-dr
 import { useFormSubmission } from "@/hooks/ui/use-form-submission";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import type { CoachProfile } from "@/types/api.generated";
-import { createCoachProfileSchema } from "./coach-form-schemas";
 import { CoachPhotoField } from "./CoachPhotoField";
 import { CoachProfileFields } from "./CoachProfileFields";
 
@@ -44,7 +41,7 @@ export function CoachProfileForm({ profile }: { profile: CoachProfile | null }):
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty || isPhotoChanged);
   useCoachProfileDraft(form);
 
-  const { submitForm, isSubmitting, formError } = useFormSubmission(form, async (input) => {
+  const submission = useFormSubmission(form, async (input) => {
     await saveMutation.mutateAsync({ input, newPhotoUri });
     showSuccess(t("coachProfile.editor.saved"));
     allowLeaving();
@@ -62,22 +59,11 @@ export function CoachProfileForm({ profile }: { profile: CoachProfile | null }):
         />
         <CoachProfileFields control={form.control} />
       </ScrollContent>
-      <Footer>
-        {/* Chips take no focus, so their error can be scrolled out of view. */}
-        {form.formState.errors.sports && (
-          <Notice
-            tone="danger"
-            icon="alert-circle"
-            title={t("coachProfile.editor.sportsMissing")}
-          />
-        )}
-        <ErrorNotice error={formError} />
-        <Button
-          label={t("coachProfile.editor.save")}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      </Footer>
+      <FormFooter
+        submission={submission}
+        submitLabel={t("coachProfile.editor.save")}
+        fieldErrors={form.formState.errors}
+      />
     </>
   );
 }

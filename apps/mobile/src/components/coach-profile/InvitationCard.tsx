@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
@@ -10,12 +10,12 @@ import { Notice } from "@/components/ui/Notice";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useToasts } from "@/context/toast-context";
+import { describeClaimableCoach } from "@/domain/coach-links";
 import { useAcceptInvitation, useDeclineInvitation } from "@/hooks/coach-profile/use-gym-coaches";
 import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import { useFormatters } from "@/i18n/use-formatters";
 import { SPACING } from "@/theme/metrics";
 import type { ClaimableCoach, GymCoach } from "@/types/api.generated";
-import { describeClaimableCoach } from "./describe-claimable-coach";
 import { LinkErrorNotice } from "./LinkErrorNotice";
 import { MergeSheet } from "./MergeSheet";
 

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
@@ -60,7 +60,7 @@ function InvitationForm({ gym, purpose, onClose, onSent }: InvitationSheetProps)
 
   return (
     <SheetLayout title={gym.name}>
-      <OwnerQueryView query={coachesQuery} skeleton={<RowsSkeleton rowCount={2} />}>
+      <AccountQueryView query={coachesQuery} skeleton={<RowsSkeleton rowCount={2} />}>
         {(coaches) =>
           purpose === "claim" && coaches.length === 0 ? (
             <Notice
@@ -88,7 +88,7 @@ function InvitationForm({ gym, purpose, onClose, onSent }: InvitationSheetProps)
             </>
           )
         }
-      </OwnerQueryView>
+      </AccountQueryView>
     </SheetLayout>
   );
 }

@@ -8,9 +8,9 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SheetLayout } from "@/components/ui/SheetLayout";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { describeClaimableCoach } from "@/domain/coach-links";
 import { SPACING } from "@/theme/metrics";
 import type { ClaimableCoach, GymCoach } from "@/types/api.generated";
-import { describeClaimableCoach } from "./describe-claimable-coach";
 
 interface MergeSheetProps {
   coach: GymCoach;

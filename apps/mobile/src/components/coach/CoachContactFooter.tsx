@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
-import { buildWhatsAppUrl } from "@/domain/external-urls";
+import { buildWhatsappUrl } from "@/domain/external-urls";
 import { useOpenGymChat } from "@/hooks/gym/use-gym-links";
 import { useOpenUrl } from "@/hooks/ui/use-open-url";
 import type { Coach, CoachGym } from "@/types/api.generated";
@@ -14,7 +14,7 @@ export function CoachContactFooter({ coach }: { coach: Coach }): ReactNode {
   const [gym] = coach.gyms;
   if (coach.whatsapp === null) return gym && <GymChatFooter gym={gym} />;
 
-  const url = buildWhatsAppUrl(coach.whatsapp, t("coach.greeting", { name: coach.name }));
+  const url = buildWhatsappUrl(coach.whatsapp, t("coach.greeting", { name: coach.name }));
   return (
     <Footer>
       <Button icon="logo-whatsapp" label={t("gym.whatsApp")} onPress={() => openUrl(url)} />

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { GymRow } from "@/components/gym/GymRow";
 import { RatingLabel } from "@/components/rating/RatingLabel";
 import { Avatar } from "@/components/ui/Avatar";
 import { Section } from "@/components/ui/Section";
@@ -9,13 +11,19 @@ import { Column, Row } from "@/components/ui/Stack";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/theme/metrics";
-import type { Coach } from "@/types/api.generated";
+import type { Coach, CoachGym } from "@/types/api.generated";
 import { CoachClasses } from "./CoachClasses";
-import { CoachGymRow } from "./CoachGymRow";
 
 /** Everything on a coach's page above the reviews. */
 export function CoachOverview({ coach }: { coach: Coach }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openGym({ id: gymId, classSessions }: CoachGym): void {
+    const matchingClassSessionIds = classSessions.map(({ id }) => id);
+    navigation.navigate("GymDetail", { gymId, matchingClassSessionIds });
+  }
+
   return (
     <Column gap="xxl" style={styles.overview}>
       <Column gap="sm" align="center">
@@ -48,7 +56,7 @@ export function CoachOverview({ coach }: { coach: Coach }): ReactNode {
         <Section title={t("coach.gyms")}>
           <Column gap="sm">
             {coach.gyms.map((gym) => (
-              <CoachGymRow key={gym.id} gym={gym} />
+              <GymRow key={gym.id} gym={gym} onPress={() => openGym(gym)} />
             ))}
           </Column>
         </Section>

@@ -10,7 +10,7 @@ import type { Gym } from "@/types/api.generated";
 
 export function GymContactFooter({ gym }: { gym: Gym }): ReactNode {
   const { t } = useTranslation();
-  const openWhatsApp = useOpenGymChat(gym);
+  const openChat = useOpenGymChat(gym);
   const openDirections = useOpenDirections(gym);
 
   return (
@@ -21,7 +21,7 @@ export function GymContactFooter({ gym }: { gym: Gym }): ReactNode {
           <Button
             icon="logo-whatsapp"
             label={t("gym.whatsApp")}
-            onPress={openWhatsApp}
+            onPress={openChat}
             style={styles.mainButton}
           />
           <Button

@@ -1,15 +1,15 @@
 import type { ComponentProps, ReactNode } from "react";
-import { GymThumbnail } from "@/components/gym/GymThumbnail";
 import { ListRow } from "@/components/ui/ListRow";
 import { useAreaNames } from "@/hooks/area/use-governorates";
 import { useFormatters } from "@/i18n/use-formatters";
-import type { LinkedGym } from "@/types/api.generated";
+import type { GymSummary } from "@/types/api.generated";
+import { GymThumbnail } from "./GymThumbnail";
 
 interface GymRowProps extends Pick<
   ComponentProps<typeof ListRow>,
   "trailing" | "children" | "onPress"
 > {
-  gym: Pick<LinkedGym, "name" | "governorate" | "district" | "photo" | "sports">;
+  gym: Pick<GymSummary, "name" | "governorate" | "district" | "photo" | "sports">;
 }
 
 export function GymRow({ gym, ...rowProps }: GymRowProps): ReactNode {

@@ -4,20 +4,17 @@ import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AreaFields } from "@/components/area/AreaFields";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
-import { Footer } from "@/components/ui/Footer";
+import { SportsField } from "@/components/fields/SportsField";
+import { WhatsappField } from "@/components/fields/WhatsappField";
+import { FormFooter } from "@/components/ui/FormFooter";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
+import { createGymSchema, getGymFormValues, MAX_DESCRIPTION_LENGTH } from "@/domain/forms/gym-form";
 import { useFormSubmission } from "@/hooks/ui/use-form-submission";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import type { GymInput, Listing } from "@/types/api.generated";
-import { createGymSchema, getGymFormValues, MAX_DESCRIPTION_LENGTH } from "./gym-form-schema";
 import { ListingLinkRow } from "./ListingLinkRow";
-import { SportsField } from "./SportsField";
-import { WhatsappField } from "./WhatsappField";
 
 interface GymFormProps {
   /** Absent for a new gym. */
@@ -35,7 +32,7 @@ export function GymForm({ listing, saveGym, onSaved }: GymFormProps): ReactNode 
   });
   const { control, formState } = form;
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
-  const { submitForm, isSubmitting, formError } = useFormSubmission(form, async (input) => {
+  const submission = useFormSubmission(form, async (input) => {
     const savedListing = await saveGym(input);
     // During a slow save the owner may have moved on to another screen, which must stay open.
     if (!navigation.isFocused()) return;
@@ -103,20 +100,11 @@ export function GymForm({ listing, saveGym, onSaved }: GymFormProps): ReactNode 
           </Section>
         )}
       </ScrollContent>
-      <Footer>
-        <ErrorNotice error={formError} />
-        {/* The sports and area fields take no focus, so their errors can be scrolled out of view. */}
-        {Object.keys(formState.errors).length > 0 && (
-          <Text variant="caption" color="danger" align="center">
-            {t("listing.editor.checkFields")}
-          </Text>
-        )}
-        <Button
-          label={t(listing ? "common.save" : "listing.editor.continue")}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      </Footer>
+      <FormFooter
+        submission={submission}
+        submitLabel={t(listing ? "common.save" : "listing.editor.continue")}
+        fieldErrors={formState.errors}
+      />
     </>
   );
 }

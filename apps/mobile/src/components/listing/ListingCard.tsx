@@ -10,13 +10,14 @@ import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { countDoneSteps, SETUP_STEPS } from "@/domain/listing";
+import { useLinkSummaries } from "@/hooks/listing/use-link-summaries";
 import { useFormatters } from "@/i18n/use-formatters";
 import { SPACING } from "@/theme/metrics";
 import type { Listing } from "@/types/api.generated";
 import { InvitationsTag } from "./InvitationsTag";
-import { SuspensionNotice, TimetableConfirmationNotice } from "./ListingNotices";
 import { ListingSummary } from "./ListingSummary";
-import { useLinkSummaries } from "./use-link-summaries";
+import { SuspensionNotice } from "./SuspensionNotice";
+import { TimetableConfirmationNotice } from "./TimetableConfirmationNotice";
 
 export function ListingCard({ listing }: { listing: Listing }): ReactNode {
   const navigation = useNavigation();

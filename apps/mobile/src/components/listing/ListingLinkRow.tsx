@@ -6,12 +6,13 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Stack";
 import { Tag } from "@/components/ui/Tag";
-import { usePhotoUploads } from "@/hooks/listing/use-gym-photos";
+import type { ListingLink } from "@/domain/listing";
+import { useLinkSummaries } from "@/hooks/listing/use-link-summaries";
+import { usePhotoUploads } from "@/hooks/listing/use-photo-uploads";
 import { SPACING } from "@/theme/metrics";
 import type { Listing } from "@/types/api.generated";
 import { InvitationsTag } from "./InvitationsTag";
-import { LISTING_LINKS, type ListingLink } from "./listing-links";
-import { useLinkSummaries } from "./use-link-summaries";
+import { LISTING_LINKS } from "./listing-links";
 
 interface ListingLinkRowProps {
   listing: Listing;

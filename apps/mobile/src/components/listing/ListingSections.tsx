@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Section } from "@/components/ui/Section";
-import { getListingState, SETUP_STEPS } from "@/domain/listing";
+import { getListingState, type ListingLink, SETUP_STEPS } from "@/domain/listing";
 import type { Listing } from "@/types/api.generated";
-import type { ListingLink } from "./listing-links";
 import { ListingLinkRow } from "./ListingLinkRow";
 import { SetupChecklist } from "./SetupChecklist";
 

@@ -9,24 +9,20 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Column, Row } from "@/components/ui/Stack";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
-import { useConfirmation } from "@/context/confirmation-context";
 import { useToasts } from "@/context/toast-context";
 import { MAX_PHOTO_COUNT, moveItem } from "@/domain/listing";
-import {
-  useDeleteGymPhoto,
-  usePhotoUploader,
-  usePhotoUploads,
-  useReorderGymPhotos,
-} from "@/hooks/listing/use-gym-photos";
+import { useDeleteGymPhoto, useReorderGymPhotos } from "@/hooks/listing/use-gym-photos";
 import { usePhotoSelection } from "@/hooks/listing/use-photo-selection";
+import { usePhotoUploader, usePhotoUploads } from "@/hooks/listing/use-photo-uploads";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import type { Listing } from "@/types/api.generated";
 import { AddPhotoTile, PhotoGrid, SavedPhotoTile, UploadTile } from "./PhotoTiles";
 
 export function PhotoEditor({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { showSuccess, showError } = useToasts();
+  const runConfirmedAction = useConfirmedAction();
+  const { showError } = useToasts();
   const reordering = useReorderGymPhotos(listing.id);
   const deletion = useDeleteGymPhoto(listing.id);
   const uploads = usePhotoUploads(listing.id);
@@ -42,17 +38,14 @@ export function PhotoEditor({ listing }: { listing: Listing }): ReactNode {
   const failedUploads = uploads.filter(({ status }) => status === "failed");
   const addAction = { isLoading: isSelecting, onPress: () => selectPhotos(freeSlotCount) };
 
-  async function removePhoto(photoId: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function removePhoto(photoId: string): Promise<void> {
+    return runConfirmedAction({
       title: t("listing.photos.removeTitle"),
       message: t("listing.photos.removeMessage"),
       confirmLabel: t("listing.photos.remove"),
-      isDestructive: true,
+      successMessage: t("listing.photos.removed"),
+      action: () => deletion.mutateAsync(photoId),
     });
-    if (!isConfirmed) return;
-    await deletion
-      .mutateAsync(photoId)
-      .then(() => showSuccess(t("listing.photos.removed")), showError);
   }
 
   if (photoCount === 0) {

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { MenuButton, type MenuAction } from "@/components/ui/MenuButton";
+import { type MenuAction, MenuButton } from "@/components/ui/MenuButton";
 import { RemoteImage } from "@/components/ui/RemoteImage";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Row } from "@/components/ui/Stack";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
-import type { PhotoUpload } from "@/hooks/listing/use-gym-photos";
+import type { PhotoUpload } from "@/hooks/listing/use-photo-uploads";
 import { useColors } from "@/theme/color-scheme-context";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -34,22 +34,34 @@ export function SavedPhotoTile({
   onMove,
   onRemove,
 }: SavedPhotoTileProps): ReactNode {
-  const { t } = useTranslation("translation", { keyPrefix: "listing.photos" });
+  const { t } = useTranslation();
   const styles = useStyles();
   const isCover = index === 0;
   const position = index + 1;
 
   const actions: MenuAction[] = [];
   if (!isCover) {
-    actions.push({ icon: "star-outline", label: t("makeCover"), onPress: () => onMove(0) });
-    actions.push({ icon: "arrow-up", label: t("moveEarlier"), onPress: () => onMove(index - 1) });
+    actions.push({
+      icon: "star-outline",
+      label: t("listing.photos.makeCover"),
+      onPress: () => onMove(0),
+    });
+    actions.push({
+      icon: "arrow-up",
+      label: t("listing.photos.moveEarlier"),
+      onPress: () => onMove(index - 1),
+    });
   }
   if (!isLast) {
-    actions.push({ icon: "arrow-down", label: t("moveLater"), onPress: () => onMove(index + 1) });
+    actions.push({
+      icon: "arrow-down",
+      label: t("listing.photos.moveLater"),
+      onPress: () => onMove(index + 1),
+    });
   }
   actions.push({
     icon: "trash-outline",
-    label: t("remove"),
+    label: t("listing.photos.remove"),
     isDestructive: true,
     onPress: onRemove,
   });
@@ -58,11 +70,11 @@ export function SavedPhotoTile({
     <View style={[styles.tile, isCover && styles.coverTile]}>
       <RemoteImage url={photo.thumbnailUrl} />
       <Row justify={isCover ? "space-between" : "flex-end"} style={styles.toolbar}>
-        {isCover && <Tag icon="star" label={t("cover")} />}
+        {isCover && <Tag icon="star" label={t("listing.photos.cover")} />}
         <MenuButton
           variant="overPhoto"
-          label={t("options", { position })}
-          title={t("name", { position })}
+          label={t("listing.photos.options", { position })}
+          title={t("listing.photos.name", { position })}
           actions={actions}
         />
       </Row>

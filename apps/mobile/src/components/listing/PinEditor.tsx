@@ -6,7 +6,6 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Footer } from "@/components/ui/Footer";
-import { Notice } from "@/components/ui/Notice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
@@ -15,12 +14,12 @@ import { useToasts } from "@/context/toast-context";
 import { getConfirmableCoordinates } from "@/domain/pin-placement";
 import { useUpdateGym } from "@/hooks/listing/use-gym-editing";
 import { usePinPlacement } from "@/hooks/listing/use-pin-placement";
-import type { LocationFailure } from "@/hooks/location/use-position-reader";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { useColors } from "@/theme/color-scheme-context";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { PAGE_MARGIN, RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import type { Listing } from "@/types/api.generated";
+import { LocationFailureNotice } from "./LocationFailureNotice";
 import { PinMap } from "./PinMap";
 
 export function PinEditor({ listing }: { listing: Listing }): ReactNode {
@@ -134,23 +133,6 @@ function AddressSearchIndicator(): ReactNode {
       <ActivityIndicator aria-hidden color={useColors().accent} />
       <Text color="secondaryText">{t("listing.pin.searching")}</Text>
     </Column>
-  );
-}
-
-function LocationFailureNotice({ failure }: { failure: LocationFailure }): ReactNode {
-  const { t } = useTranslation();
-  const { links } = useDependencies();
-  return (
-    <Notice tone="danger" icon="alert-circle" title={failure.title} message={failure.message}>
-      {failure.needsSettings && (
-        <Button
-          variant="secondary"
-          size="small"
-          label={t("common.openSettings")}
-          onPress={links.openSettings}
-        />
-      )}
-    </Notice>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/ui/Icon";
+import type { ListingLink } from "@/domain/listing";
 import type { StackRoutes } from "@/navigation/routes";
 
 /** The screens of one gym. Each takes the gym's id. */
@@ -12,6 +13,4 @@ export const LISTING_LINKS = {
   dashboard: { routeName: "Dashboard", icon: "stats-chart-outline" },
   visitCode: { routeName: "VisitCode", icon: "qr-code-outline" },
   publicPage: { routeName: "GymDetail", icon: "eye-outline" },
-} as const satisfies Record<string, { routeName: keyof StackRoutes; icon: IconName }>;
-
-export type ListingLink = keyof typeof LISTING_LINKS;
+} as const satisfies Record<ListingLink, { routeName: keyof StackRoutes; icon: IconName }>;

@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Stack";
-import { useConfirmation } from "@/context/confirmation-context";
-import { useToasts } from "@/context/toast-context";
 import type { ReplyTarget } from "@/domain/reply";
 import { useDeleteReply } from "@/hooks/reply/use-replies";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 
 interface ReplyActionsProps {
   target: ReplyTarget;
@@ -15,19 +14,17 @@ interface ReplyActionsProps {
 
 export function ReplyActions({ target, hasReply, onEdit }: ReplyActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { showError, showSuccess } = useToasts();
-  const requestConfirmation = useConfirmation();
+  const runConfirmedAction = useConfirmedAction();
   const { mutateAsync: deleteReply, isPending } = useDeleteReply();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return runConfirmedAction({
       title: t("dashboard.reply.deleteTitle"),
       message: t("dashboard.reply.deleteMessage"),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
+      successMessage: t("dashboard.reply.deleted"),
+      action: () => deleteReply(target),
     });
-    if (isConfirmed)
-      await deleteReply(target).then(() => showSuccess(t("dashboard.reply.deleted")), showError);
   }
 
   return (

@@ -5,7 +5,7 @@ import { useAccountGate } from "@/context/account-gate-context";
 import { useDependencies } from "@/context/dependencies-context";
 import { useToasts } from "@/context/toast-context";
 import { useIsGymSaved, useSetGymSaved } from "@/hooks/saved/use-saved-gyms";
-import { hasErrorCode } from "@/lib/error-code";
+import { hasErrorCode } from "@/lib/api-error";
 import { ColorSchemeContext } from "@/theme/color-scheme-context";
 import type { Gym } from "@/types/api.generated";
 

@@ -1,15 +1,16 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { useToasts } from "@/context/toast-context";
-import type { ClassDraft } from "@/domain/class-form";
+import type { ClassDraft } from "@/domain/class-draft";
 import { useClassForm } from "@/hooks/timetable-editor/use-class-form";
+import { useOverlapFormatter } from "@/hooks/timetable-editor/use-overlap-formatter";
 import { useCreateClassSessions } from "@/hooks/timetable-editor/use-timetable";
 import { isConnectionError } from "@/lib/api-error";
 import type { Listing, TimetableKind } from "@/types/api.generated";
 import { ClassDaysField } from "./ClassDaysField";
 import { ClassFields } from "./ClassFields";
-import { SheetForm } from "./SheetForm";
 
 interface AddClassFormProps {
   listing: Listing;
@@ -28,6 +29,7 @@ export function AddClassForm({
 }: AddClassFormProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
+  const formatOverlap = useOverlapFormatter();
   const creation = useCreateClassSessions(listing.id);
   const [initialConfirmedAt] = useState(listing.timetableConfirmedAt);
   const form = useClassForm(initialDraft);
@@ -47,6 +49,7 @@ export function AddClassForm({
       title={title}
       submitLabel={t("timetableEditor.classForm.add", { count: Math.max(dayCount, 1) })}
       onSave={saveClass}
+      getErrorDetail={formatOverlap}
     >
       <ClassFields listing={listing}>
         <ClassDaysField />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AddCoachSheet } from "@/components/coach-profile/AddCoachSheet";
@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { PickerButton } from "@/components/ui/PickerButton";
-import type { ClassFormValues } from "@/domain/class-form";
+import type { ClassFormValues } from "@/domain/forms/class-form";
 import type { Listing } from "@/types/api.generated";
 
 /** The coach of the enclosing class form, with a button that adds a coach by name. */

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DaySelector } from "@/components/ui/DaySelector";
 import { Field } from "@/components/ui/Field";
-import type { ClassFormValues } from "@/domain/class-form";
+import type { ClassFormValues } from "@/domain/forms/class-form";
 
 /** The days of the enclosing class form. A saved class has exactly one. */
 export function ClassDaysField({ isSingleDay = false }: { isSingleDay?: boolean }): ReactNode {

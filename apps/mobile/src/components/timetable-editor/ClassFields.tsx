@@ -6,7 +6,7 @@ import { Field } from "@/components/ui/Field";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Select } from "@/components/ui/Select";
 import { Column, Row } from "@/components/ui/Stack";
-import type { ClassFormValues } from "@/domain/class-form";
+import type { ClassFormValues } from "@/domain/forms/class-form";
 import { LEVELS } from "@/domain/sports";
 import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import type { Listing } from "@/types/api.generated";

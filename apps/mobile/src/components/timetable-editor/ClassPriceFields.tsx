@@ -6,7 +6,7 @@ import { Field } from "@/components/ui/Field";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Column, Row } from "@/components/ui/Stack";
 import { TextField } from "@/components/ui/TextField";
-import type { ClassFormValues } from "@/domain/class-form";
+import type { ClassFormValues } from "@/domain/forms/class-form";
 
 /** The price and its unit in the enclosing class form. */
 export function ClassPriceFields(): ReactNode {

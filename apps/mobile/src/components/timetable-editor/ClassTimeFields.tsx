@@ -5,7 +5,8 @@ import { Field } from "@/components/ui/Field";
 import { Row } from "@/components/ui/Stack";
 import { useDependencies } from "@/context/dependencies-context";
 import { MINUTES_PER_DAY } from "@/domain/cairo-time";
-import { moveTimeRange, type ClassFormValues } from "@/domain/class-form";
+import { moveTimeRange } from "@/domain/class-draft";
+import type { ClassFormValues } from "@/domain/forms/class-form";
 import { useFormatters } from "@/i18n/use-formatters";
 import { PickerField } from "./PickerField";
 

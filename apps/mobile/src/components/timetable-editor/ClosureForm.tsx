@@ -3,11 +3,12 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { useToasts } from "@/context/toast-context";
-import { createClosureSchema, type ClosureValues } from "@/domain/timetable-dates";
+import { type ClosureValues, createClosureSchema } from "@/domain/forms/timetable-forms";
+import { useOverlapFormatter } from "@/hooks/timetable-editor/use-overlap-formatter";
 import { useCreateClosure } from "@/hooks/timetable-editor/use-timetable";
 import { DateRangeFields } from "./DateRangeFields";
-import { SheetForm } from "./SheetForm";
 
 interface ClosureFormProps {
   gymId: string;
@@ -18,6 +19,7 @@ interface ClosureFormProps {
 export function ClosureForm({ gymId, initialValues, onSaved }: ClosureFormProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
+  const formatOverlap = useOverlapFormatter();
   const creation = useCreateClosure(gymId);
   const form = useForm({
     resolver: zodResolver(createClosureSchema(t)),
@@ -36,6 +38,7 @@ export function ClosureForm({ gymId, initialValues, onSaved }: ClosureFormProps)
       title={t("timetableEditor.closures.add")}
       submitLabel={t("common.save")}
       onSave={saveClosure}
+      getErrorDetail={formatOverlap}
     >
       <DateRangeFields />
       <FormTextField

@@ -4,10 +4,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
-import { useConfirmation } from "@/context/confirmation-context";
-import { useToasts } from "@/context/toast-context";
-import { countDays, getYear } from "@/domain/timetable-dates";
+import { getYear } from "@/domain/calendar-date";
+import { countDays } from "@/domain/timetable-dates";
 import { useDeleteClosure } from "@/hooks/timetable-editor/use-timetable";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { GymClosure } from "@/types/api.generated";
 
@@ -18,25 +18,21 @@ interface ClosureRowProps {
 
 export function ClosureRow({ closure, today }: ClosureRowProps): ReactNode {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const { showError, showSuccess } = useToasts();
+  const runConfirmedAction = useConfirmedAction();
   const { formatDateRange, formatDetails } = useFormatters();
   const deletion = useDeleteClosure(closure.id);
   const dates = formatDateRange(closure.startDate, closure.endDate);
   const year = getYear(closure.startDate);
   const hasStarted = closure.startDate <= today;
 
-  async function removeClosure(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function removeClosure(): Promise<void> {
+    return runConfirmedAction({
       title: t("timetableEditor.closures.removeTitle"),
       message: t("timetableEditor.closures.removeMessage", { dates }),
       confirmLabel: t("timetableEditor.remove"),
-      isDestructive: true,
+      successMessage: t("timetableEditor.closures.removed"),
+      action: deletion.mutateAsync,
     });
-    if (!isConfirmed) return;
-    await deletion
-      .mutateAsync()
-      .then(() => showSuccess(t("timetableEditor.closures.removed")), showError);
   }
 
   return (

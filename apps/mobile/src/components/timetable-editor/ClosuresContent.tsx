@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -11,7 +11,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
-import { getEidSuggestion, type ClosureValues } from "@/domain/timetable-dates";
+import type { ClosureValues } from "@/domain/forms/timetable-forms";
+import { getEidSuggestion } from "@/domain/timetable-dates";
 import { useSuggestedRamadanDates } from "@/hooks/timetable-editor/use-timetable";
 import type { Refetch } from "@/hooks/ui/use-refresh-control";
 import { useFormatters } from "@/i18n/use-formatters";

@@ -5,8 +5,8 @@ import { Field } from "@/components/ui/Field";
 import { Row } from "@/components/ui/Stack";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
 import { useDependencies } from "@/context/dependencies-context";
-import { addDays, countDaysBetween, getDayOfWeek } from "@/domain/calendar-date";
-import { countDays, getYear, type DateRange } from "@/domain/timetable-dates";
+import { addDays, countDaysBetween, getDayOfWeek, getYear } from "@/domain/calendar-date";
+import { countDays, type DateRange } from "@/domain/timetable-dates";
 import { useFormatters } from "@/i18n/use-formatters";
 import { PickerField } from "./PickerField";
 

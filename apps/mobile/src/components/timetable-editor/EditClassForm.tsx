@@ -1,17 +1,18 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { Text } from "@/components/ui/Text";
 import { useToasts } from "@/context/toast-context";
-import { findRepeats, getClassDraft, type ClassDraft } from "@/domain/class-form";
+import { type ClassDraft, findRepeats, getClassDraft } from "@/domain/class-draft";
 import { useClassForm } from "@/hooks/timetable-editor/use-class-form";
 import { useDaysFormatter } from "@/hooks/timetable-editor/use-days-formatter";
+import { useOverlapFormatter } from "@/hooks/timetable-editor/use-overlap-formatter";
 import { useUpdateClassSession } from "@/hooks/timetable-editor/use-timetable";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { ClassSession, Listing } from "@/types/api.generated";
 import { ClassDaysField } from "./ClassDaysField";
 import { ClassFields } from "./ClassFields";
-import { SheetForm } from "./SheetForm";
 
 interface EditClassFormProps {
   listing: Listing;
@@ -25,6 +26,7 @@ export function EditClassForm({ listing, classSession, onSaved }: EditClassFormP
   const { formatWeekday } = useFormatters();
   const formatDays = useDaysFormatter();
   const { showSuccess } = useToasts();
+  const formatOverlap = useOverlapFormatter();
   const update = useUpdateClassSession(classSession.id);
   const form = useClassForm(getClassDraft(classSession));
   const [scope, setScope] = useState<"oneDay" | "allDays">("oneDay");
@@ -49,6 +51,7 @@ export function EditClassForm({ listing, classSession, onSaved }: EditClassFormP
       title={t("timetableEditor.editClass")}
       submitLabel={t("common.save")}
       onSave={saveClass}
+      getErrorDetail={formatOverlap}
     >
       {repeats.length > 0 && (
         <SegmentedControl

@@ -4,9 +4,8 @@ import { ClassSessionRow } from "@/components/timetable/ClassSessionRow";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Row } from "@/components/ui/Stack";
-import { useConfirmation } from "@/context/confirmation-context";
-import { useToasts } from "@/context/toast-context";
 import { useDeleteClassSession } from "@/hooks/timetable-editor/use-timetable";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import { useFormatters } from "@/i18n/use-formatters";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -28,8 +27,7 @@ export function EditableClassRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDetails, formatTimeRange, formatWeekday } = useFormatters();
-  const requestConfirmation = useConfirmation();
-  const { showError, showSuccess } = useToasts();
+  const runConfirmedAction = useConfirmedAction();
   const deletion = useDeleteClassSession(classSession.id);
 
   const { title, dayOfWeek, startMin, endMin, coachId } = classSession;
@@ -39,15 +37,14 @@ export function EditableClassRow({
     formatTimeRange(startMin, endMin),
   ]);
 
-  async function deleteClass(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function deleteClass(): Promise<void> {
+    return runConfirmedAction({
       title: t("timetableEditor.deleteTitle"),
       message: description,
       confirmLabel: t("common.delete"),
-      isDestructive: true,
+      successMessage: t("timetableEditor.deleted"),
+      action: deletion.mutateAsync,
     });
-    if (!isConfirmed) return;
-    await deletion.mutateAsync().then(() => showSuccess(t("timetableEditor.deleted")), showError);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -8,12 +8,11 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Sheet } from "@/components/ui/Sheet";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { useConfirmation } from "@/context/confirmation-context";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
-import { useToasts } from "@/context/toast-context";
+import { getTimetable } from "@/domain/timetable";
 import type { DateRange } from "@/domain/timetable-dates";
-import { getTimetable } from "@/domain/timetable-shift";
 import { useDeleteRamadanTimetable } from "@/hooks/timetable-editor/use-timetable";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { Listing } from "@/types/api.generated";
@@ -42,8 +41,7 @@ export function RamadanCard({
 }: RamadanCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const requestConfirmation = useConfirmation();
-  const { showError, showSuccess } = useToasts();
+  const runConfirmedAction = useConfirmedAction();
   const deletion = useDeleteRamadanTimetable(listing.id);
   const [openSheet, setOpenSheet] = useState<"dates" | "shift" | null>(null);
   const status = getStatus(dates, useCurrentTime().now.date);
@@ -54,17 +52,14 @@ export function RamadanCard({
     setOpenSheet(null);
   }
 
-  async function removeTimetable(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function removeTimetable(): Promise<void> {
+    return runConfirmedAction({
       title: t("timetableEditor.ramadan.removeTitle"),
       message: t("timetableEditor.ramadan.removeMessage"),
       confirmLabel: t("timetableEditor.remove"),
-      isDestructive: true,
+      successMessage: t("timetableEditor.ramadan.removed"),
+      action: deletion.mutateAsync,
     });
-    if (!isConfirmed) return;
-    await deletion
-      .mutateAsync()
-      .then(() => showSuccess(t("timetableEditor.ramadan.removed")), showError);
   }
 
   return (

@@ -2,12 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { Text } from "@/components/ui/Text";
 import { useToasts } from "@/context/toast-context";
-import { createDateRangeSchema, type DateRange } from "@/domain/timetable-dates";
+import { createDateRangeSchema } from "@/domain/forms/timetable-forms";
+import type { DateRange } from "@/domain/timetable-dates";
 import { useUpdateRamadanDates } from "@/hooks/timetable-editor/use-timetable";
 import { DateRangeFields } from "./DateRangeFields";
-import { SheetForm } from "./SheetForm";
 
 interface RamadanDatesFormProps {
   gymId: string;

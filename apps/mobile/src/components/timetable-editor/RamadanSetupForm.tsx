@@ -2,18 +2,18 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { useToasts } from "@/context/toast-context";
 import {
   createDateRangeSchema,
   createShiftSchema,
-  type DateRange,
   type ShiftValues,
-} from "@/domain/timetable-dates";
-import { getTimetable } from "@/domain/timetable-shift";
+} from "@/domain/forms/timetable-forms";
+import { getTimetable } from "@/domain/timetable";
+import type { DateRange } from "@/domain/timetable-dates";
 import { useCreateRamadanTimetable } from "@/hooks/timetable-editor/use-timetable";
 import type { Listing } from "@/types/api.generated";
 import { DateRangeFields } from "./DateRangeFields";
-import { SheetForm } from "./SheetForm";
 import { ShiftFields } from "./ShiftFields";
 
 interface RamadanSetupFormProps {

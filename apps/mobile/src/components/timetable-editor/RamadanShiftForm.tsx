@@ -1,13 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { useToasts } from "@/context/toast-context";
-import { createShiftSchema, type ShiftValues } from "@/domain/timetable-dates";
-import { getTimetable } from "@/domain/timetable-shift";
+import { createShiftSchema, type ShiftValues } from "@/domain/forms/timetable-forms";
+import { getTimetable } from "@/domain/timetable";
 import { useShiftRamadanTimetable } from "@/hooks/timetable-editor/use-timetable";
 import type { Listing } from "@/types/api.generated";
-import { SheetForm } from "./SheetForm";
 import { ShiftFields } from "./ShiftFields";
 
 interface RamadanShiftFormProps {

@@ -8,7 +8,7 @@ import { Notice } from "@/components/ui/Notice";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import type { ShiftValues } from "@/domain/timetable-dates";
+import type { ShiftValues } from "@/domain/forms/timetable-forms";
 import { clampShift, crossesMidnight, groupClassSessions } from "@/domain/timetable-shift";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { ClassSession } from "@/types/api.generated";

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TimetableKindSelector } from "@/components/timetable/TimetableKindSelector";
 import { Button } from "@/components/ui/Button";
@@ -7,7 +7,7 @@ import { Footer } from "@/components/ui/Footer";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Sheet } from "@/components/ui/Sheet";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
-import { createClassDraft, getClassDraft, type ClassDraft } from "@/domain/class-form";
+import { type ClassDraft, createClassDraft, getClassDraft } from "@/domain/class-draft";
 import { getTimetableKind } from "@/domain/timetable";
 import { getRamadanDates } from "@/domain/timetable-dates";
 import type { Refetch } from "@/hooks/ui/use-refresh-control";

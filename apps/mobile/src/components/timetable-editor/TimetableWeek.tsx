@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoClassesRow } from "@/components/timetable/NoClassesRow";
 import { DaySelector } from "@/components/ui/DaySelector";
-import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { Column } from "@/components/ui/Stack";
-import { getWeekdayClassSessions } from "@/domain/timetable";
-import { getTimetable } from "@/domain/timetable-shift";
+import { getTimetable, getWeekdayClassSessions } from "@/domain/timetable";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { ClassSession, Listing, TimetableKind } from "@/types/api.generated";
 import { EditableClassRow } from "./EditableClassRow";
@@ -31,7 +29,7 @@ export function TimetableWeek({
 }: TimetableWeekProps): ReactNode {
   const { t } = useTranslation();
   const day = useFormatters().formatWeekday(dayOfWeek);
-  const classSessions = getWeekdayClassSessions(listing.classSessions, timetableKind, dayOfWeek);
+  const classSessions = getWeekdayClassSessions(listing, timetableKind, dayOfWeek);
   const weekClassSessions = getTimetable(listing, timetableKind);
 
   return (
@@ -56,11 +54,7 @@ export function TimetableWeek({
             />
           ))}
           {classSessions.length === 0 && (
-            <ListRow
-              leading={<IconTile icon="calendar-clear-outline" tone="neutral" />}
-              title={t("gym.timetable.noClassesOnDay", { day })}
-              subtitle={t("timetableEditor.emptyDayMessage")}
-            />
+            <NoClassesRow dayOfWeek={dayOfWeek} hint={t("timetableEditor.emptyDayMessage")} />
           )}
         </Column>
       </Section>

@@ -1,28 +1,22 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { useConfirmation } from "@/context/confirmation-context";
-import { useToasts } from "@/context/toast-context";
-import { useRegenerateVisitCode } from "@/hooks/dashboard/use-visit-code";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
+import { useRegenerateVisitCode } from "@/hooks/visit-code/use-visit-code";
 
 export function RegenerateCodeButton({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation();
-  const { showError, showSuccess } = useToasts();
-  const requestConfirmation = useConfirmation();
+  const runConfirmedAction = useConfirmedAction();
   const { mutateAsync: regenerateCode, isPending } = useRegenerateVisitCode(gymId);
 
-  async function confirmRegeneration(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRegeneration(): Promise<void> {
+    return runConfirmedAction({
       title: t("dashboard.visitCode.regenerateTitle"),
       message: t("dashboard.visitCode.regenerateMessage"),
       confirmLabel: t("dashboard.visitCode.regenerateConfirm"),
-      isDestructive: true,
+      successMessage: t("dashboard.visitCode.regenerated"),
+      action: regenerateCode,
     });
-    if (isConfirmed)
-      await regenerateCode().then(
-        () => showSuccess(t("dashboard.visitCode.regenerated")),
-        showError,
-      );
   }
 
   return (

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, type Control } from "react-hook-form";
+import { type Control, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { createDisplayNameSchema, type DisplayNameValues } from "@/domain/account-forms";
+import { createDisplayNameSchema, type DisplayNameValues } from "@/domain/forms/account-forms";
 import { useCurrentUser, useUpdateCurrentUser } from "@/hooks/auth/use-current-user";
-import { useFormSubmission, type FormSubmission } from "@/hooks/ui/use-form-submission";
+import { type FormSubmission, useFormSubmission } from "@/hooks/ui/use-form-submission";
 
 export interface DisplayNameForm extends FormSubmission {
   control: Control<DisplayNameValues>;

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import {
-  partialMatchKey,
-  useQueryClient,
   type MutationCacheNotifyEvent,
+  partialMatchKey,
   type QueryCacheNotifyEvent,
+  useQueryClient,
 } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "react-redux";
-import { hasErrorCode } from "@/lib/error-code";
+import { hasErrorCode } from "@/lib/api-error";
 import { queryKeys } from "@/lib/query-keys";
 import type { StackRoutes } from "@/navigation/routes";
 import type { StoreState } from "@/store/create-store";

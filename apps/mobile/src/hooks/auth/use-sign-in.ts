@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 import { addSeconds } from "date-fns/addSeconds";
 import { useStore } from "react-redux";
 import { useAccountGate } from "@/context/account-gate-context";
@@ -7,7 +7,7 @@ import { useDependencies } from "@/context/dependencies-context";
 import { RESEND_DELAY_SECONDS } from "@/domain/sign-in-code";
 import { useLanguage } from "@/i18n/use-language";
 import { removeAccountData } from "@/lib/account-data";
-import { hasErrorCode } from "@/lib/error-code";
+import { hasErrorCode } from "@/lib/api-error";
 import { queryKeys } from "@/lib/query-keys";
 import { requestCode, verifyCode } from "@/services/auth-service";
 import { startAuthSession } from "@/store/auth-session-slice";

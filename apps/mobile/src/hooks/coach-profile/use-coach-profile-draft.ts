@@ -1,20 +1,9 @@
 import { useEffect } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import { z } from "zod";
 import { useDependencies } from "@/context/dependencies-context";
-import { SPORTS } from "@/domain/sports";
+import { type CoachProfileValues, coachProfileValuesSchema } from "@/domain/forms/coach-forms";
 import { readStoredValue, STORAGE_KEYS, writeStoredValue } from "@/lib/stored-value";
 import type { CoachProfileInput } from "@/types/api.generated";
-
-const draftSchema = z.object({
-  name: z.string(),
-  sports: z.array(z.enum(SPORTS)),
-  experienceYears: z.string(),
-  bio: z.string(),
-  whatsapp: z.string(),
-});
-
-export type CoachProfileValues = z.infer<typeof draftSchema>;
 
 /**
  * Stores the form's values while it is mounted. Unmounting removes them, so a draft is restored
@@ -28,7 +17,7 @@ export function useCoachProfileDraft({
 
   useEffect(() => {
     const storageKey = STORAGE_KEYS.coachProfileDraft;
-    void readStoredValue(storage, storageKey, draftSchema).then((draft) => {
+    void readStoredValue(storage, storageKey, coachProfileValuesSchema).then((draft) => {
       if (draft) reset(draft, { keepDefaultValues: true });
     });
     const unsubscribe = subscribe({

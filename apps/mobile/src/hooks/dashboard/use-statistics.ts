@@ -3,7 +3,7 @@ import { useApi } from "@/context/api-context";
 import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
 import { usePreviousDataWhileOnline } from "@/hooks/network/use-previous-data-while-online";
 import { queryKeys } from "@/lib/query-keys";
-import { fetchStatistics } from "@/services/dashboard-service";
+import { fetchStatistics } from "@/services/statistics-service";
 import type { GymStatistics } from "@/types/api.generated";
 
 export function useStatistics(gymId: string, dayCount: number): UseQueryResult<GymStatistics> {

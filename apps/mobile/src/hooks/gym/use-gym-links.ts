@@ -1,14 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useApi } from "@/context/api-context";
-import { buildDirectionsUrl, buildWhatsAppUrl } from "@/domain/external-urls";
+import { buildDirectionsUrl, buildWhatsappUrl } from "@/domain/external-urls";
 import { useOpenUrl } from "@/hooks/ui/use-open-url";
 import { sendGymEvent } from "@/services/gym-service";
 import type { EventInput, Gym } from "@/types/api.generated";
 
 export function useOpenGymChat(gym: Pick<Gym, "id" | "name" | "whatsapp">): () => void {
   const { t } = useTranslation();
-  const url = buildWhatsAppUrl(gym.whatsapp, t("gym.greeting", { name: gym.name }));
+  const url = buildWhatsappUrl(gym.whatsapp, t("gym.greeting", { name: gym.name }));
   return useOpenCountedUrl(gym.id, "whatsapp", url);
 }
 

@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { createClassSchema, type ClassDraft, type ClassFormValues } from "@/domain/class-form";
+import type { ClassDraft } from "@/domain/class-draft";
+import { type ClassFormValues, createClassSchema } from "@/domain/forms/class-form";
 
 export function useClassForm(
   draft: ClassDraft,

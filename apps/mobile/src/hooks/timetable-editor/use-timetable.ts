@@ -1,8 +1,9 @@
-import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useApi } from "@/context/api-context";
 import { useListingMutation } from "@/hooks/listing/use-listing-mutation";
 import type { ApiClient } from "@/lib/api-client";
 import { queryKeys } from "@/lib/query-keys";
+import { fetchRamadanDates } from "@/services/reference-service";
 import {
   confirmTimetable,
   createClassSessions,
@@ -11,7 +12,6 @@ import {
   deleteClassSession,
   deleteClosure,
   deleteRamadanTimetable,
-  fetchRamadanDates,
   shiftRamadanTimetable,
   updateClassSession,
   updateRamadanDates,

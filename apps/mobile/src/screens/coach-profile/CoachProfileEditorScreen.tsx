@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { CoachProfileForm } from "@/components/coach-profile/CoachProfileForm";
-import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -21,9 +21,9 @@ export function CoachProfileEditorScreen(): ReactNode {
         backKind="close"
         title={t(isNew ? "coachProfile.editor.createTitle" : "coachProfile.editor.editTitle")}
       />
-      <QueryView query={profileQuery} skeleton={<EditorSkeleton />}>
+      <AccountQueryView query={profileQuery} skeleton={<EditorSkeleton />}>
         {(profile) => <CoachProfileForm profile={profile} />}
-      </QueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { CoachIntroduction } from "@/components/coach-profile/CoachIntroduction";
 import {
   CoachProfileOverview,
@@ -7,7 +8,6 @@ import {
 } from "@/components/coach-profile/CoachProfileOverview";
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
-import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -22,11 +22,11 @@ export function CoachProfileScreen({ navigation }: ScreenProps<"CoachProfile">):
     <Screen>
       <ScreenHeader title={t("coachProfile.title")} />
       <ScrollContent onRefresh={profileQuery.refetch}>
-        <QueryView query={profileQuery} skeleton={<CoachProfileSkeleton />}>
+        <AccountQueryView query={profileQuery} skeleton={<CoachProfileSkeleton />}>
           {(profile) =>
             profile ? <CoachProfileOverview profile={profile} /> : <CoachIntroduction />
           }
-        </QueryView>
+        </AccountQueryView>
       </ScrollContent>
       {profileQuery.data === null && (
         <Footer>

@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { AddCoachSheet } from "@/components/coach-profile/AddCoachSheet";
 import { GymCoachSections } from "@/components/coach-profile/GymCoachSections";
 import { OwnerJoinRow } from "@/components/coach-profile/OwnerJoinRow";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
 import { Screen } from "@/components/ui/Screen";
@@ -25,14 +25,14 @@ export function GymCoachesScreen({ route }: ScreenProps<"GymCoaches">): ReactNod
     <Screen>
       <ScreenHeader title={t("coachProfile.team.title")} subtitle={listing?.name} />
       <ScrollContent onRefresh={coachesQuery.refetch}>
-        <OwnerQueryView query={coachesQuery} skeleton={<RowsSkeleton />}>
+        <AccountQueryView query={coachesQuery} skeleton={<RowsSkeleton />}>
           {(coaches) => (
             <>
               <GymCoachSections gymId={gymId} coaches={coaches} />
               {listing && <OwnerJoinRow gym={listing} />}
             </>
           )}
-        </OwnerQueryView>
+        </AccountQueryView>
       </ScrollContent>
       {coachesQuery.data && (
         <Footer>

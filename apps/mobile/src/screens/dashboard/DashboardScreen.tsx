@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { StatisticsPanel, StatisticsPanelSkeleton } from "@/components/dashboard/StatisticsPanel";
 import { VisitCodeRow } from "@/components/dashboard/VisitCodeRow";
 import { ShareGymButton } from "@/components/gym/ShareGymButton";
 import { ListingStatusTag } from "@/components/listing/ListingStatusTag";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { ReplyableReviewList } from "@/components/reply/ReplyableReviewList";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -66,9 +66,9 @@ export function DashboardScreen({ route }: ScreenProps<"Dashboard">): ReactNode 
               value={dayCount}
               onChange={setDayCount}
             />
-            <OwnerQueryView query={statisticsQuery} skeleton={<StatisticsPanelSkeleton />}>
+            <AccountQueryView query={statisticsQuery} skeleton={<StatisticsPanelSkeleton />}>
               {(statistics) => <StatisticsPanel statistics={statistics} />}
-            </OwnerQueryView>
+            </AccountQueryView>
             <VisitCodeRow gymId={gymId} />
             <View style={styles.reviewsHeading}>
               <Section

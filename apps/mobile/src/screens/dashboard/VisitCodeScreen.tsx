@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -11,8 +11,8 @@ import { PosterFooter } from "@/components/visit-code/PosterFooter";
 import { PosterPreview } from "@/components/visit-code/PosterPreview";
 import { RegenerateCodeButton } from "@/components/visit-code/RegenerateCodeButton";
 import { getListingState } from "@/domain/listing";
-import { useVisitCode } from "@/hooks/dashboard/use-visit-code";
 import { useListing } from "@/hooks/listing/use-listings";
+import { useVisitCode } from "@/hooks/visit-code/use-visit-code";
 import type { ScreenProps } from "@/navigation/routes";
 import { RADIUS } from "@/theme/metrics";
 
@@ -35,7 +35,7 @@ export function VisitCodeScreen({ route }: ScreenProps<"VisitCode">): ReactNode 
             title={t("dashboard.visitCode.notPublic")}
           />
         )}
-        <OwnerQueryView
+        <AccountQueryView
           query={{ data: poster, error, refetch }}
           skeleton={<Skeleton height={440} radius={RADIUS.card} />}
         >
@@ -48,7 +48,7 @@ export function VisitCodeScreen({ route }: ScreenProps<"VisitCode">): ReactNode 
               <RegenerateCodeButton gymId={gymId} />
             </>
           )}
-        </OwnerQueryView>
+        </AccountQueryView>
       </ScrollContent>
       {poster && <PosterFooter {...poster} />}
     </Screen>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { GymForm } from "@/components/listing/GymForm";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -59,7 +59,7 @@ function ExistingGymEditor({ gymId, navigation }: EditorProps & { gymId: string 
   return (
     <Screen>
       <ScreenHeader title={t("listing.editor.editTitle")} />
-      <OwnerQueryView query={listingQuery} skeleton={<GymFormSkeleton />}>
+      <AccountQueryView query={listingQuery} skeleton={<GymFormSkeleton />}>
         {(listing) => (
           <GymForm
             listing={listing}
@@ -67,7 +67,7 @@ function ExistingGymEditor({ gymId, navigation }: EditorProps & { gymId: string 
             onSaved={(savedListing) => leaveEditor(listing, savedListing)}
           />
         )}
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

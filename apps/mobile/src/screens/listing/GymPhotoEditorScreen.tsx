@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { PhotoEditor } from "@/components/listing/PhotoEditor";
 import { PhotoGrid } from "@/components/listing/PhotoTiles";
 import { Screen } from "@/components/ui/Screen";
@@ -16,9 +16,9 @@ export function GymPhotoEditorScreen({ route }: ScreenProps<"GymPhotoEditor">): 
   return (
     <Screen>
       <ScreenHeader title={t("listing.links.photos")} subtitle={listingQuery.data?.name} />
-      <OwnerQueryView query={listingQuery} skeleton={<PhotosSkeleton />}>
+      <AccountQueryView query={listingQuery} skeleton={<PhotosSkeleton />}>
         {(listing) => <PhotoEditor listing={listing} />}
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { PinEditor } from "@/components/listing/PinEditor";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -23,12 +23,12 @@ export function GymPinScreen({ route }: ScreenProps<"GymPin">): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t("listing.links.pin")} subtitle={addressText} />
-      <OwnerQueryView
+      <AccountQueryView
         query={listingQuery}
         skeleton={<Skeleton height={480} radius={RADIUS.sheet} />}
       >
         {(listing) => <PinEditor listing={listing} />}
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -1,17 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { ShareGymButton } from "@/components/gym/ShareGymButton";
-import { SuspensionNotice, TimetableConfirmationNotice } from "@/components/listing/ListingNotices";
-import { ListingRemovalActions } from "@/components/listing/ListingRemovalActions";
+import { DeleteGymButton } from "@/components/listing/DeleteGymButton";
+import { HideGymButton } from "@/components/listing/HideGymButton";
 import { ListingSections } from "@/components/listing/ListingSections";
 import { ListingSummary, ListingSummarySkeleton } from "@/components/listing/ListingSummary";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { PublishingFooter } from "@/components/listing/PublishingFooter";
+import { SuspensionNotice } from "@/components/listing/SuspensionNotice";
+import { TimetableConfirmationNotice } from "@/components/listing/TimetableConfirmationNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
+import { Column } from "@/components/ui/Stack";
 import { getListingState } from "@/domain/listing";
 import { useListing } from "@/hooks/listing/use-listings";
 import type { ScreenProps } from "@/navigation/routes";
@@ -25,7 +28,7 @@ export function ListingScreen({ route }: ScreenProps<"Listing">): ReactNode {
       <ScreenHeader title={t("listing.hub.title")}>
         {listingQuery.data && state === "published" && <ShareGymButton gym={listingQuery.data} />}
       </ScreenHeader>
-      <OwnerQueryView query={listingQuery} skeleton={<ListingSkeleton />}>
+      <AccountQueryView query={listingQuery} skeleton={<ListingSkeleton />}>
         {(listing) => (
           <>
             <ScrollContent onRefresh={listingQuery.refetch}>
@@ -45,12 +48,15 @@ export function ListingScreen({ route }: ScreenProps<"Listing">): ReactNode {
                 <TimetableConfirmationNotice gymId={listing.id} />
               )}
               <ListingSections listing={listing} />
-              <ListingRemovalActions listing={listing} />
+              <Column gap="sm">
+                {state === "published" && <HideGymButton gymId={listing.id} />}
+                <DeleteGymButton listing={listing} />
+              </Column>
             </ScrollContent>
             <PublishingFooter listing={listing} />
           </>
         )}
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { ListingBenefits } from "@/components/listing/ListingBenefits";
 import { ListingCard } from "@/components/listing/ListingCard";
 import { ListingSummarySkeleton } from "@/components/listing/ListingSummary";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Footer } from "@/components/ui/Footer";
@@ -22,7 +22,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<"MyListings">): Rea
   return (
     <Screen>
       <ScreenHeader title={t("listing.list.title")} />
-      <OwnerQueryView query={listingsQuery} skeleton={<ListingsSkeleton />}>
+      <AccountQueryView query={listingsQuery} skeleton={<ListingsSkeleton />}>
         {(listings) => (
           <>
             <ScrollContent gap="md" onRefresh={listingsQuery.refetch}>
@@ -41,7 +41,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<"MyListings">): Rea
             </Footer>
           </>
         )}
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export function SavedScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t("common.tabs.Saved")} />
-      {isSignedIn ? <SavedGymList /> : <SignedOutState />}
+      {isSignedIn ? <SavedGymList /> : <SignInPrompt />}
     </Screen>
   );
 }
@@ -37,7 +37,7 @@ function SavedGymList(): ReactNode {
           title={t("account.saved.emptyTitle")}
           message={t("account.saved.emptyMessage")}
           action={{
-            label: t("account.saved.explore"),
+            label: t("gym.exploreGyms"),
             onPress: () => navigation.navigate("Tabs", { screen: "Explore" }),
           }}
         />
@@ -50,7 +50,7 @@ function renderGym({ item }: { item: Gym }): ReactElement {
   return <GymCard gym={item} />;
 }
 
-function SignedOutState(): ReactNode {
+function SignInPrompt(): ReactNode {
   const { t } = useTranslation();
   const { openSignIn } = useAccountGate();
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { ClosuresContent } from "@/components/timetable-editor/ClosuresContent";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -19,7 +19,7 @@ export function GymClosuresScreen({ route }: ScreenProps<"GymClosures">): ReactN
         title={t("timetableEditor.closures.title")}
         subtitle={listingQuery.data?.name}
       />
-      <OwnerQueryView
+      <AccountQueryView
         query={listingQuery}
         skeleton={
           <ScrollContent>
@@ -28,7 +28,7 @@ export function GymClosuresScreen({ route }: ScreenProps<"GymClosures">): ReactN
         }
       >
         {(listing) => <ClosuresContent listing={listing} onRefresh={listingQuery.refetch} />}
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OwnerQueryView } from "@/components/listing/OwnerQueryView";
+import { AccountQueryView } from "@/components/auth/AccountQueryView";
 import { TimetableEditorContent } from "@/components/timetable-editor/TimetableEditorContent";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
@@ -23,7 +23,7 @@ export function TimetableEditorScreen({
   return (
     <Screen>
       <ScreenHeader title={t("gym.timetable.title")} subtitle={listingQuery.data?.name} />
-      <OwnerQueryView
+      <AccountQueryView
         query={listingQuery}
         skeleton={
           <ScrollContent gap="lg">
@@ -53,7 +53,7 @@ export function TimetableEditorScreen({
             />
           )
         }
-      </OwnerQueryView>
+      </AccountQueryView>
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import {
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useApi } from "@/context/api-context";
 import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
 import { queryKeys } from "@/lib/query-keys";
-import { fetchVisitCode, regenerateVisitCode } from "@/services/dashboard-service";
+import { fetchVisitCode, regenerateVisitCode } from "@/services/visit-code-service";
 import type { VisitCode } from "@/types/api.generated";
 
 export function useVisitCode(gymId: string): UseQueryResult<VisitCode> {

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-import { cleanText, normalizeDigits } from "./typed-input";
+import { normalizeDigits } from "@/domain/typed-input";
+import { createTextSchema } from "./field-schemas";
 
 const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
 
@@ -19,11 +20,5 @@ export function createEmailSchema(t: TFunction): z.ZodType<EmailValues, EmailVal
 export function createDisplayNameSchema(
   t: TFunction,
 ): z.ZodType<DisplayNameValues, DisplayNameValues> {
-  return z.object({
-    displayName: z
-      .string()
-      .overwrite(cleanText)
-      .min(DISPLAY_NAME_LENGTH.min, t("common.errors.too_short", DISPLAY_NAME_LENGTH))
-      .max(DISPLAY_NAME_LENGTH.max, t("common.errors.too_long", DISPLAY_NAME_LENGTH)),
-  });
+  return z.object({ displayName: createTextSchema(t, DISPLAY_NAME_LENGTH) });
 }

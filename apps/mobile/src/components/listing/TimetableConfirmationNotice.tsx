@@ -4,24 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { Column, Row } from "@/components/ui/Stack";
-import { Text } from "@/components/ui/Text";
+import { Row } from "@/components/ui/Stack";
 import { useToasts } from "@/context/toast-context";
 import { useConfirmTimetable } from "@/hooks/timetable-editor/use-timetable";
-
-export function SuspensionNotice({ reason }: { reason: string }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Notice tone="danger" icon="ban" title={t("listing.notices.suspendedTitle")}>
-      <Column gap="xs">
-        <Text align="script">{reason}</Text>
-        <Text variant="caption" color="secondaryText">
-          {t("listing.notices.suspendedHelp")}
-        </Text>
-      </Column>
-    </Notice>
-  );
-}
 
 export function TimetableConfirmationNotice({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation();

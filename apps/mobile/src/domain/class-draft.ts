@@ -1,13 +1,7 @@
-import type { TFunction } from "i18next";
-import { z } from "zod";
 import type { ClassSession, Sport } from "@/types/api.generated";
 import { MINUTES_PER_DAY } from "./cairo-time";
 import { DAYS_OF_WEEK } from "./calendar-date";
-import { LEVELS, SPORTS } from "./sports";
-import { cleanText, parseWholeNumber } from "./typed-input";
 
-const MAX_TITLE_LENGTH = 80;
-const MAX_PRICE_EGP = 1_000_000;
 const DEFAULT_TIME_RANGE = { startMin: 18 * 60, endMin: 19 * 60 };
 
 export type TimeRange = Pick<ClassSession, "startMin" | "endMin">;
@@ -15,44 +9,6 @@ export type TimeRange = Pick<ClassSession, "startMin" | "endMin">;
 /** One class on one or more days. */
 export interface ClassDraft extends Omit<ClassSession, "id" | "dayOfWeek" | "timetableKind"> {
   daysOfWeek: number[];
-}
-
-export type ClassFormValues = Omit<ClassDraft, "priceEgp"> & { priceEgp: string };
-
-export function createClassSchema(t: TFunction): z.ZodType<ClassDraft, ClassFormValues> {
-  return z
-    .object({
-      title: z
-        .string()
-        .overwrite(cleanText)
-        .min(1, t("timetableEditor.classForm.titleRequired"))
-        .max(MAX_TITLE_LENGTH, t("common.errors.too_long", { max: MAX_TITLE_LENGTH })),
-      sport: z.enum(SPORTS),
-      level: z.enum(LEVELS),
-      daysOfWeek: z.array(z.number()).min(1, t("timetableEditor.classForm.daysRequired")),
-      startMin: z.number(),
-      endMin: z.number(),
-      coachId: z.string().nullable(),
-      priceEgp: z
-        .string()
-        .overwrite(cleanText)
-        .refine(
-          (text) => text === "" || parseWholeNumber(text) !== null,
-          t("timetableEditor.classForm.priceInvalid"),
-        )
-        .refine(
-          (text) => (parseWholeNumber(text) ?? 0) <= MAX_PRICE_EGP,
-          t("timetableEditor.classForm.priceTooHigh", { max: MAX_PRICE_EGP }),
-        ),
-      priceUnit: z.enum(["class", "month"]),
-      isWomenOnly: z.boolean(),
-      isForKids: z.boolean(),
-    })
-    .refine(({ startMin, endMin }) => endMin > startMin, {
-      path: ["endMin"],
-      message: t("timetableEditor.errors.end_not_after_start"),
-    })
-    .transform((values) => ({ ...values, priceEgp: parseWholeNumber(values.priceEgp) }));
 }
 
 /** Moves `range` to `startMin`. It keeps its duration unless midnight cuts it short. */

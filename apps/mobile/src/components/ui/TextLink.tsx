@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { ScalePressable } from "@/components/ui/ScalePressable";
-import { Text } from "@/components/ui/Text";
 import { SIZE } from "@/theme/metrics";
+import { ScalePressable } from "./ScalePressable";
+import { Text } from "./Text";
 
 interface TextLinkProps {
   label: string;

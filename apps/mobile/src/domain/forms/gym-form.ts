@@ -2,13 +2,11 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 import type { Area } from "@/domain/area";
 import { SPORTS } from "@/domain/sports";
-import { cleanText } from "@/domain/typed-input";
 import { formatWhatsappNumber } from "@/domain/whatsapp-number";
 import type { GymInput, Listing, Sport } from "@/types/api.generated";
-import { createWhatsappSchema } from "./WhatsappField";
+import { createTextSchema, createWhatsappSchema } from "./field-schemas";
 
-const MIN_NAME_LENGTH = 2;
-const MAX_NAME_LENGTH = 80;
+const NAME_LENGTH = { min: 2, max: 80 };
 const MAX_ADDRESS_LENGTH = 200;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 
@@ -33,10 +31,6 @@ export function getGymFormValues(listing: Listing | undefined): GymFormValues {
 }
 
 export function createGymSchema(t: TFunction): z.ZodType<GymInput, GymFormValues> {
-  function createTextSchema(max: number): z.ZodString {
-    return z.string().overwrite(cleanText).max(max, t("common.errors.too_long", { max }));
-  }
-
   const areaSchema = z.custom<Area>().transform(({ governorate, district }, context) => {
     if (governorate !== null && district !== null) return { governorate, district };
     context.addIssue(t("listing.editor.areaRequired"));
@@ -45,14 +39,12 @@ export function createGymSchema(t: TFunction): z.ZodType<GymInput, GymFormValues
 
   return z
     .object({
-      name: createTextSchema(MAX_NAME_LENGTH)
-        .nonempty(t("listing.editor.nameRequired"))
-        .min(MIN_NAME_LENGTH, t("common.errors.too_short", { min: MIN_NAME_LENGTH })),
+      name: createTextSchema(t, NAME_LENGTH, t("listing.editor.nameRequired")),
       sports: z.array(z.enum(SPORTS)),
       area: areaSchema,
-      address: createTextSchema(MAX_ADDRESS_LENGTH),
+      address: createTextSchema(t, { max: MAX_ADDRESS_LENGTH }),
       whatsapp: createWhatsappSchema(t),
-      description: createTextSchema(MAX_DESCRIPTION_LENGTH),
+      description: createTextSchema(t, { max: MAX_DESCRIPTION_LENGTH }),
     })
     .transform(({ area, ...fields }) => ({ ...fields, ...area }));
 }

@@ -1,23 +1,27 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-import { createWhatsappSchema } from "@/components/listing/WhatsappField";
 import { SPORTS } from "@/domain/sports";
-import { cleanText, parseWholeNumber } from "@/domain/typed-input";
-import type { CoachProfileValues } from "@/hooks/coach-profile/use-coach-profile-draft";
+import { parseWholeNumber } from "@/domain/typed-input";
 import type { CoachProfileInput } from "@/types/api.generated";
+import { createTextSchema, createWhatsappSchema } from "./field-schemas";
 
 const NAME_LENGTH = { min: 2, max: 80 };
 const MAX_EXPERIENCE_YEARS = 60;
 export const MAX_BIO_LENGTH = 1500;
 
+/** The shape of the profile form at any moment, valid or not. */
+export const coachProfileValuesSchema = z.object({
+  name: z.string(),
+  sports: z.array(z.enum(SPORTS)),
+  experienceYears: z.string(),
+  bio: z.string(),
+  whatsapp: z.string(),
+});
+
+export type CoachProfileValues = z.infer<typeof coachProfileValuesSchema>;
+
 export function createCoachNameSchema(t: TFunction): z.ZodObject<{ name: z.ZodString }> {
-  return z.object({
-    name: z
-      .string()
-      .overwrite(cleanText)
-      .min(NAME_LENGTH.min, t("common.errors.too_short", NAME_LENGTH))
-      .max(NAME_LENGTH.max, t("common.errors.too_long", NAME_LENGTH)),
-  });
+  return z.object({ name: createTextSchema(t, NAME_LENGTH) });
 }
 
 export function createCoachProfileSchema(
@@ -31,10 +35,7 @@ export function createCoachProfileSchema(
       .string()
       .transform(parseWholeNumber)
       .pipe(z.number(experienceError).max(MAX_EXPERIENCE_YEARS, experienceError)),
-    bio: z
-      .string()
-      .overwrite(cleanText)
-      .max(MAX_BIO_LENGTH, t("common.errors.too_long", { max: MAX_BIO_LENGTH })),
+    bio: createTextSchema(t, { max: MAX_BIO_LENGTH }),
     whatsapp: createWhatsappSchema(t),
   });
 }

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import type { FormSubmission } from "@/hooks/ui/use-form-submission";
+import { Button } from "./Button";
+import { ErrorNotice } from "./ErrorNotice";
+
+export interface SubmitButtonProps {
+  submission: FormSubmission;
+  label: string;
+  variant?: "primary" | "destructive";
+  /** A second line for the error. */
+  errorDetail?: string;
+}
+
+/** A form's main button, under the failure that belongs to none of its fields. */
+export function SubmitButton({
+  submission,
+  errorDetail,
+  ...buttonProps
+}: SubmitButtonProps): ReactNode {
+  return (
+    <>
+      <ErrorNotice error={submission.formError} detail={errorDetail} />
+      <Button
+        {...buttonProps}
+        isLoading={submission.isSubmitting}
+        onPress={submission.submitForm}
+      />
+    </>
+  );
+}
