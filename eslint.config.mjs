@@ -23,6 +23,25 @@ ALLOWED_IMPORTS["components/ui"] = ["context", "hooks/ui", "lib", "i18n", "theme
 ALLOWED_IMPORTS.screens = [...ALLOWED_IMPORTS.components, "components"];
 ALLOWED_IMPORTS.navigation = [...ALLOWED_IMPORTS.screens, "screens"];
 
+const LAYERS_WITHOUT_REACT = ["domain", "services"];
+
+/** No file of the app imports dev/, test/ or another workspace. */
+const OUTSIDE_SOURCE_PATTERNS = [
+  {
+    regex: "^(?!(\\.\\./)+assets/).*\\.\\./",
+    message: "Import from another directory through @/.",
+  },
+  { regex: "^(\\./test|@gawla)/", message: "The app imports no development or test code." },
+];
+const NATIVE_ADAPTER_PATTERN = {
+  regex: "^(@|\\.)/(adapters/)?native/",
+  message: "Only the entry point imports native adapters.",
+};
+
+function restrictImports(files, patterns) {
+  return { files: [files], rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
 function createLayerConfig([layer, allowedLayers]) {
   const importableLayers = layer === "screens" ? allowedLayers : [layer, ...allowedLayers];
   const patterns = [
@@ -30,14 +49,17 @@ function createLayerConfig([layer, allowedLayers]) {
       regex: `^@/(?!(${importableLayers.join("|")})(/|$))`,
       message: `${layer} may import only: ${importableLayers.join(", ")}.`,
     },
-    { regex: "^@/adapters/native/", message: "Only the entry point imports native adapters." },
-    { regex: "^\\.\\./(?!.*assets/)", message: "Import from another directory through @/." },
+    NATIVE_ADAPTER_PATTERN,
+    ...OUTSIDE_SOURCE_PATTERNS,
     { regex: "^\\./\\w+Screen$", message: "A screen never imports another screen." },
   ];
-  return {
-    files: [`${SOURCE_DIRECTORY}/${layer}/**`],
-    rules: { "no-restricted-imports": ["error", { patterns }] },
-  };
+  if (LAYERS_WITHOUT_REACT.includes(layer)) {
+    patterns.push({
+      regex: "^(@[^/]+/)?(react|expo)|^@react-",
+      message: `${layer} uses no React.`,
+    });
+  }
+  return restrictImports(`${SOURCE_DIRECTORY}/${layer}/**`, patterns);
 }
 
 export default defineConfig([
@@ -66,5 +88,20 @@ export default defineConfig([
     files: ["e2e/**"],
     rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
+  {
+    files: ["apps/mobile/index.tsx", `${SOURCE_DIRECTORY}/**`],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        { name: "__DEV__", message: "Pass development behaviour in through AppDependencies." },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "ImportExpression", message: "The import rules check static imports only." },
+      ],
+    },
+  },
+  restrictImports("apps/mobile/index.tsx", OUTSIDE_SOURCE_PATTERNS),
+  restrictImports(`${SOURCE_DIRECTORY}/**`, [NATIVE_ADAPTER_PATTERN, ...OUTSIDE_SOURCE_PATTERNS]),
   Object.entries(ALLOWED_IMPORTS).map(createLayerConfig),
 ]);
