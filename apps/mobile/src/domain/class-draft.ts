@@ -11,7 +11,7 @@ export interface ClassDraft extends Omit<ClassSession, "id" | "dayOfWeek" | "tim
   daysOfWeek: number[];
 }
 
-/** Moves `range` to `startMin`. It keeps its duration unless midnight cuts it short. */
+/** Moves `range` to `startMin`. It keeps its duration unless that would cross midnight. */
 export function moveTimeRange(range: TimeRange, startMin: number): TimeRange {
   return { startMin, endMin: Math.min(startMin + range.endMin - range.startMin, MINUTES_PER_DAY) };
 }

@@ -20,7 +20,7 @@ export function getRamadanDates(schedule: GymSchedule): DateRange | null {
   return startDate === null || endDate === null ? null : { startDate, endDate };
 }
 
-/** Returns the dates of Eid al-Fitr when it is near and none of `closures` touches it. */
+/** Returns the dates of Eid al-Fitr when it is near and none of `closures` overlaps it. */
 export function getEidSuggestion(
   ramadanDates: DateRange,
   closures: readonly DateRange[],

@@ -21,7 +21,7 @@ export function findClosure(schedule: GymSchedule, date: string): GymClosure | u
   return schedule.closures.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
 }
 
-/** Splits the closures of the next 30 days by whether they touch the seven dates of the timetable. */
+/** Splits the closures of the next 30 days by whether they overlap the timetable's seven dates. */
 export function groupUpcomingClosures(
   schedule: GymSchedule,
   today: string,
@@ -61,7 +61,7 @@ export function getWeekdayClassSessions(
     .sort((first, second) => first.startMin - second.startMin || first.endMin - second.endMin);
 }
 
-/** Returns the classes that really run on `date`, by start time. */
+/** Returns the classes that run on `date`, by start time. */
 export function getClassSessionsOnDate(schedule: GymSchedule, date: string): ClassSession[] {
   if (findClosure(schedule, date)) return [];
   const timetableKind = getTimetableKind(schedule, date);

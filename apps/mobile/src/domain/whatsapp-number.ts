@@ -2,7 +2,7 @@ import { normalizeDigits } from "./typed-input";
 
 /**
  * True when the digits of `text` include an Egyptian mobile number. It is deliberately loose: the
- * server parses the notation and rejects what this lets through.
+ * server parses the notation and rejects the remaining invalid numbers.
  */
 export function containsMobileNumber(text: string): boolean {
   return /1[0125]\d{8}/.test(normalizeDigits(text).replace(/\D/g, ""));

@@ -41,7 +41,6 @@ export const queryKeys = {
     visits: ["account", "visits"],
     blockedUsers: ["account", "blockedUsers"],
     coachProfile: ["account", "coachProfile"],
-    coachProfileReviews: ["account", "coachProfile", "reviews"],
     claimableCoaches: (gymId: string) => ["account", "claimableCoaches", gymId] as const,
     listings: ["account", "listings"],
     listingList: ["account", "listings", "list"],

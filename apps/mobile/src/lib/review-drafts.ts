@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { AppDependencies } from "@/adapters/app-dependencies";
-import { type ReviewValues, reviewValuesSchema } from "@/domain/review-form";
+import { type ReviewValues, reviewValuesSchema } from "@/domain/forms/review-form";
 import { readStoredValue, STORAGE_KEYS, writeStoredValue } from "./stored-value";
 
 /** A visit can be reviewed for 48 hours, so an older draft can never be submitted. */

@@ -51,17 +51,21 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="MyListings" component={MyListingsScreen} />
       <Stack.Screen name="Listing" component={ListingScreen} />
       <Stack.Screen name="GymEditor" component={GymEditorScreen} />
-      <Stack.Screen name="GymPin" component={GymPinScreen} />
       <Stack.Screen name="GymPhotoEditor" component={GymPhotoEditorScreen} />
       <Stack.Screen name="GymCoaches" component={GymCoachesScreen} />
       <Stack.Screen name="TimetableEditor" component={TimetableEditorScreen} />
       <Stack.Screen name="GymClosures" component={GymClosuresScreen} />
-      <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="VisitCode" component={VisitCodeScreen} />
 
       <Stack.Screen name="CoachProfile" component={CoachProfileScreen} />
       <Stack.Screen name="CoachGymSearch" component={CoachGymSearchScreen} />
       <Stack.Screen name="CoachProfileReviews" component={CoachProfileReviewsScreen} />
+
+      {/* From iOS 26 a swipe anywhere goes back, which would intercept a drag on a chart or map. */}
+      <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Dashboard" component={DashboardScreen} />
+        <Stack.Screen name="GymPin" component={GymPinScreen} />
+      </Stack.Group>
 
       {/* These slide up instead of being native modals, which on iOS cover sheets and toasts. */}
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useDeepLinks } from "@/hooks/gym/use-deep-links";
+import { usePendingScan } from "@/hooks/visit/use-pending-scan";
 import { AccountScreen } from "@/screens/account/AccountScreen";
 import { ExploreScreen } from "@/screens/explore/ExploreScreen";
 import { NowScreen } from "@/screens/now/NowScreen";
 import { SavedScreen } from "@/screens/saved/SavedScreen";
 import { FloatingTabBar } from "./FloatingTabBar";
 import type { TabRoutes } from "./routes";
-import { usePendingScan } from "./use-pending-scan";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,5 +1,5 @@
 import { type ApiClient, readBody } from "@/lib/api-client";
-import type { Governorate, RamadanDates, TimeZone } from "@/types/api.generated";
+import type { Governorate, RamadanDates, SupportContact, TimeZone } from "@/types/api.generated";
 
 export function fetchHealth(api: ApiClient): Promise<unknown> {
   return readBody(api.GET("/health"));
@@ -16,4 +16,8 @@ export function fetchTimeZone(api: ApiClient): Promise<TimeZone> {
 
 export function fetchRamadanDates(api: ApiClient): Promise<RamadanDates> {
   return readBody(api.GET("/ramadan-dates"));
+}
+
+export function fetchSupportContact(api: ApiClient): Promise<SupportContact> {
+  return readBody(api.GET("/support-contact"));
 }

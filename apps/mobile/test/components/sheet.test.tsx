@@ -4,7 +4,8 @@ import { ScrollView } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { createFakeHardwareBack } from "../support/hardware-back";
 import { advanceTimers, renderApp } from "../support/render-app";
-import { createSignInApi, pressControl } from "../support/sign-in-steps";
+import { createSignInApi } from "../support/sign-in-steps";
+import { pressControl } from "../support/user-actions";
 import { buildUser } from "../support/user-builder";
 
 const ANIMATED_REACTION_DELAY_MS = 50;

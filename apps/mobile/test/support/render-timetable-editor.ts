@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 import type { Listing } from "@/types/api.generated";
 import { createFakeApi } from "../fakes/fake-api";
 import { buildListing } from "./listing-builders";
-import { pressButtons } from "./press-buttons";
 import { advanceTimers, renderApp } from "./render-app";
+import { pressButtons } from "./user-actions";
 import { buildUser } from "./user-builder";
 
 /** Opens the editor of a listing whose writes all succeed. */

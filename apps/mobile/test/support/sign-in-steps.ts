@@ -1,8 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import type { User } from "@/types/api.generated";
 import { createFakeApi } from "../fakes/fake-api";
 import { buildPage } from "./gym-builders";
-import { advanceTimers } from "./render-app";
+import { fillField, pressControl } from "./user-actions";
 
 export const NEW_TOKEN = "new-token";
 
@@ -15,19 +14,6 @@ export function createSignInApi(account: User) {
   api.setResponse("GET /me/saved-gym-ids", { gymIds: [] });
   api.setHandler("PATCH /me", ({ body }) => ({ ...account, ...(body as object) }));
   return api;
-}
-
-export async function pressControl(
-  name: string | RegExp,
-  role: "button" | "tab" | "link" | "radio" = "button",
-) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTimers();
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTimers();
 }
 
 export async function submitEmail(email = "salma@example.com") {

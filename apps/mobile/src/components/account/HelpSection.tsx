@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SupportRow } from "@/components/moderation/SupportRow";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { LEGAL_PAGES, useOpenLegalPage } from "@/hooks/account/use-open-legal-page";
+import { SupportRow } from "./SupportRow";
 
 const LEGAL_PAGE_ICONS = {
   terms: "document-text-outline",

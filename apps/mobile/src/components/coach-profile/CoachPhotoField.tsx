@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/ui/Stack";
 import { usePhotoSelection } from "@/hooks/listing/use-photo-selection";
 
 interface CoachPhotoFieldProps {
-  /** Gives the initials that stand in for a missing photo. */
+  /** Gives the initials that replace a missing photo. */
   name: string;
   photoUri: string | null | undefined;
   onChange: (photoUri: string | null) => void;

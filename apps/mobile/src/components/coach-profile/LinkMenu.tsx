@@ -8,7 +8,7 @@ import { SIZE } from "@/theme/metrics";
 interface LinkMenuProps {
   /** The gym or the coach at the other end of the link. */
   name: string;
-  /** `false` stands for an action that does not apply. */
+  /** `false` marks an action that does not apply. */
   actions: readonly (MenuAction | false)[];
   isBusy: boolean;
 }

@@ -7,7 +7,7 @@ import { useColors } from "@/theme/color-scheme-context";
 export const BARS_HEIGHT = 116;
 const BAR_WIDTH_FRACTION = 0.7;
 const MAX_BAR_RADIUS = 6;
-/** A day without events keeps a stub, so that it reads as zero and not as missing. */
+/** A day without events has a minimal bar, so that it reads as zero and not as missing. */
 const MIN_BAR_HEIGHT = 2;
 
 interface BarsProps {

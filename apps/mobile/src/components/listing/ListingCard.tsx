@@ -37,9 +37,9 @@ export function ListingCard({ listing }: { listing: Listing }): ReactNode {
           <>
             <Divider />
             <Row wrap gap="sm" justify="space-between">
-              <Row gap="sm">
+              <Row gap="sm" style={styles.shrinking}>
                 <Icon name="calendar-outline" size={16} color="accent" />
-                <Text variant="caption" color="secondaryText">
+                <Text variant="caption" color="secondaryText" style={styles.shrinking}>
                   {summaries.timetable}
                 </Text>
               </Row>
@@ -70,4 +70,4 @@ function DraftProgress({ listing }: { listing: Listing }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ link: { gap: SPACING.md } });
+const styles = StyleSheet.create({ link: { gap: SPACING.md }, shrinking: { flexShrink: 1 } });

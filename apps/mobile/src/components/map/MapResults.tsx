@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryView } from "@/components/ui/QueryView";
@@ -8,6 +9,7 @@ import { useDependencies } from "@/context/dependencies-context";
 import type { GymSearch } from "@/domain/gym-filters";
 import { useGymMarkers } from "@/hooks/gym/use-gyms";
 import { RADIUS } from "@/theme/metrics";
+import type { GymMarker } from "@/types/api.generated";
 import { GymMap } from "./GymMap";
 
 interface MapResultsProps {
@@ -21,9 +23,12 @@ export function MapResults({ search, emptyState, onShowList }: MapResultsProps):
   const { t } = useTranslation();
   const { MapView } = useDependencies().maps;
   const markersQuery = useGymMarkers(search);
+  const mapKey = useMapKey(markersQuery.data);
 
   if (MapView && markersQuery.data?.length) {
-    return <GymMap MapView={MapView} gyms={markersQuery.data} position={search.position} />;
+    return (
+      <GymMap key={mapKey} MapView={MapView} gyms={markersQuery.data} position={search.position} />
+    );
   }
   return (
     <ScrollContent>
@@ -41,4 +46,16 @@ export function MapResults({ search, emptyState, onShowList }: MapResultsProps):
       )}
     </ScrollContent>
   );
+}
+
+/**
+ * Returns a key that changes when `gyms` changes while the screen is not focused. Android's map
+ * ignores the removal of markers then, so it has to mount again.
+ */
+function useMapKey(gyms: GymMarker[] | undefined): number {
+  const isFocused = useIsFocused();
+  const [previous, setPrevious] = useState({ gyms, key: 0 });
+  if (gyms !== previous.gyms)
+    setPrevious({ gyms, key: isFocused ? previous.key : previous.key + 1 });
+  return previous.key;
 }

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/ui/Avatar";
 import { useBannedUsers } from "@/hooks/moderation/use-moderation-lists";
 import type { BannedUser } from "@/types/api.generated";
-import { AccountList } from "./AccountList";
+import { ModerationList } from "./ModerationList";
 import { SanctionCard } from "./SanctionCard";
 
 export function BannedUserList(): ReactNode {
-  return <AccountList name="bannedUsers" query={useBannedUsers()} renderItem={renderUser} />;
+  return <ModerationList name="bannedUsers" query={useBannedUsers()} renderItem={renderUser} />;
 }
 
 function renderUser({ item }: { item: BannedUser }): ReactElement {

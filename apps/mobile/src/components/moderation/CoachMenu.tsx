@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuButton } from "@/components/ui/MenuButton";
+import { useReportActionBuilder } from "@/hooks/moderation/use-report-action-builder";
 import type { Coach } from "@/types/api.generated";
-import { useReportActionBuilder } from "./use-report-action-builder";
 
 export function CoachMenu({ coach }: { coach: Coach }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ReplyBlock } from "@/components/review/ReplyBlock";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";
+import { QuoteBlock } from "@/components/ui/QuoteBlock";
 import { Column, Row } from "@/components/ui/Stack";
 import { Tag, TagGroup } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
@@ -69,7 +69,7 @@ export function ReportCard({ report, onSanction }: ReportDecisionProps): ReactNo
           message={t("moderation.queue.deletedMessage")}
         />
       )}
-      {details !== null && <ReplyBlock title={t("moderation.queue.details")} text={details} />}
+      {details !== null && <QuoteBlock title={t("moderation.queue.details")} text={details} />}
       <ReportDecision report={report} onSanction={onSanction} />
     </Card>
   );

@@ -2,15 +2,18 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SheetLayout } from "@/components/ui/SheetLayout";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import type { ReportSubject } from "@/context/report-context";
-import { useCreateReport } from "@/hooks/moderation/use-reporting";
+import {
+  createReportSchema,
+  MAX_DETAILS_LENGTH,
+  REPORT_REASONS,
+} from "@/domain/forms/moderation-forms";
+import { useCreateReport } from "@/hooks/moderation/use-create-report";
 import { useFormSubmission } from "@/hooks/ui/use-form-submission";
-import { ChoiceGroup } from "./ChoiceGroup";
-import { createReportSchema, MAX_DETAILS_LENGTH, REPORT_REASONS } from "./moderation-form-schemas";
 
 interface ReportFormProps {
   subject: ReportSubject;
@@ -25,7 +28,7 @@ export function ReportForm({ subject: { kind, targetId }, onSent }: ReportFormPr
     defaultValues: { details: "" },
   });
   const { field, fieldState } = useController({ control: form.control, name: "reason" });
-  const { submitForm, isSubmitting, formError } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     await createReport({ ...values, targetType: kind === "reviewer" ? "review" : kind, targetId });
     onSent();
   });
@@ -34,16 +37,7 @@ export function ReportForm({ subject: { kind, targetId }, onSent }: ReportFormPr
     <SheetLayout
       title={t(`moderation.report.actions.${kind}`)}
       hasUnsavedChanges={form.formState.dirtyFields.details}
-      footer={
-        <>
-          <ErrorNotice error={formError} />
-          <Button
-            label={t("moderation.report.send")}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton submission={submission} label={t("moderation.report.send")} />}
     >
       <ChoiceGroup
         label={t("moderation.report.question")}

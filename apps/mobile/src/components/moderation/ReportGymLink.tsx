@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
+import { useReportActionBuilder } from "@/hooks/moderation/use-report-action-builder";
 import { SIZE, SPACING } from "@/theme/metrics";
-import { useReportActionBuilder } from "./use-report-action-builder";
 
 export function ReportGymLink({ gymId }: { gymId: string }): ReactNode {
   const buildReportAction = useReportActionBuilder();
@@ -12,7 +12,7 @@ export function ReportGymLink({ gymId }: { gymId: string }): ReactNode {
   return (
     <ScalePressable aria-label={label} onPress={onPress} style={styles.link}>
       <Icon name={icon} size={16} color="secondaryText" />
-      <Text weight="medium" color="secondaryText">
+      <Text weight="medium" color="secondaryText" style={styles.label}>
         {label}
       </Text>
     </ScalePressable>
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  label: { flexShrink: 1 },
 });

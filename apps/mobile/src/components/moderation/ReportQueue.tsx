@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactNode } from "react";
 import { Sheet } from "@/components/ui/Sheet";
 import { useOpenReports } from "@/hooks/moderation/use-moderation-lists";
 import type { Report } from "@/types/api.generated";
-import { AccountList } from "./AccountList";
+import { ModerationList } from "./ModerationList";
 import { ReportCard } from "./ReportCard";
 import { SanctionForm, type Sanction } from "./SanctionForm";
 
@@ -21,7 +21,7 @@ export function ReportQueue(): ReactNode {
 
   return (
     <>
-      <AccountList name="reports" query={reportsQuery} renderItem={renderReport} />
+      <ModerationList name="reports" query={reportsQuery} renderItem={renderReport} />
       {sanction && (
         <Sheet isFullHeight onClose={() => setSanction(null)}>
           <SanctionForm sanction={sanction} onDone={() => setSanction(null)} />

@@ -3,11 +3,17 @@ import { useTranslation } from "react-i18next";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useAccountGate } from "@/context/account-gate-context";
 import { useBlockReviewer } from "@/hooks/moderation/use-blocks";
+import { useReportActionBuilder } from "@/hooks/moderation/use-report-action-builder";
 import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import type { CoachReview, Review } from "@/types/api.generated";
-import { useReportActionBuilder } from "./use-report-action-builder";
 
-export function ReviewMenu({ review }: { review: Review | CoachReview }): ReactNode {
+interface ReviewMenuProps {
+  review: Review | CoachReview;
+  /** Omits "Report reply", where the user is the author of any reply. */
+  isOwnReply?: boolean;
+}
+
+export function ReviewMenu({ review, isOwnReply = false }: ReviewMenuProps): ReactNode {
   const { t } = useTranslation();
   const { requireAccount } = useAccountGate();
   const buildReportAction = useReportActionBuilder();
@@ -28,11 +34,13 @@ export function ReviewMenu({ review }: { review: Review | CoachReview }): ReactN
 
   return (
     <MenuButton
+      // An open menu must close when a list recycles this component for another review.
+      key={review.id}
       label={t("moderation.reviewMenu.label", { name })}
       title={t("moderation.reviewMenu.title", { name })}
       actions={[
         buildReportAction("review", reviewId),
-        ...(review.reply === null ? [] : [buildReportAction("reply", review.id)]),
+        ...(review.reply === null || isOwnReply ? [] : [buildReportAction("reply", review.id)]),
         buildReportAction("reviewer", reviewId),
         {
           icon: "ban-outline",

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ReplyBlock } from "@/components/review/ReplyBlock";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { QuoteBlock } from "@/components/ui/QuoteBlock";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
@@ -59,7 +59,7 @@ export function SanctionCard({
           </Text>
         </Column>
       </Row>
-      {reason !== null && <ReplyBlock title={t("moderation.reason")} text={reason} />}
+      {reason !== null && <QuoteBlock title={t("moderation.reason")} text={reason} />}
       {notice ?? (
         <Button
           variant="tinted"

@@ -2,16 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { SheetLayout } from "@/components/ui/SheetLayout";
+import { SheetForm } from "@/components/ui/SheetForm";
 import { Text } from "@/components/ui/Text";
 import { useToasts } from "@/context/toast-context";
+import { createSanctionSchema, MAX_REASON_LENGTH } from "@/domain/forms/moderation-forms";
 import { useModeratorActions } from "@/hooks/moderation/use-moderator-actions";
-import { useFormSubmission } from "@/hooks/ui/use-form-submission";
-import { ChoiceGroup } from "./ChoiceGroup";
-import { createSanctionSchema, MAX_REASON_LENGTH } from "./moderation-form-schemas";
+import type { BanInput } from "@/types/api.generated";
 
 /** The suspension of a gym or the ban of a user. */
 export interface Sanction {
@@ -37,27 +35,20 @@ export function SanctionForm({
     defaultValues: { reason: "", shouldRemoveContent: false },
   });
   const { field } = useController({ control: form.control, name: "shouldRemoveContent" });
-  const { submitForm, isSubmitting, formError } = useFormSubmission(form, async (values) => {
+
+  async function applySanction(values: Required<BanInput>): Promise<void> {
     await (kind === "ban" ? banUser(id, values) : suspendGym(id, values.reason));
     showSuccess(t(`moderation.${kind}.done`, { name }));
     onDone();
-  });
+  }
 
   return (
-    <SheetLayout
+    <SheetForm
+      form={form}
       title={t(`moderation.${kind}.title`, { name })}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <>
-          <ErrorNotice error={formError} />
-          <Button
-            variant="destructive"
-            label={t(`moderation.${kind}.confirm`)}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      submitLabel={t(`moderation.${kind}.confirm`)}
+      submitVariant="destructive"
+      onSave={applySanction}
     >
       <Text color="secondaryText">{t(`moderation.${kind}.message`)}</Text>
       <FormTextField
@@ -80,6 +71,6 @@ export function SanctionForm({
           onChange={field.onChange}
         />
       )}
-    </SheetLayout>
+    </SheetForm>
   );
 }

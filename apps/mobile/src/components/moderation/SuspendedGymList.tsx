@@ -4,11 +4,11 @@ import { GymThumbnail } from "@/components/gym/GymThumbnail";
 import { Notice } from "@/components/ui/Notice";
 import { useSuspendedGyms } from "@/hooks/moderation/use-moderation-lists";
 import type { SuspendedGym } from "@/types/api.generated";
-import { AccountList } from "./AccountList";
+import { ModerationList } from "./ModerationList";
 import { SanctionCard } from "./SanctionCard";
 
 export function SuspendedGymList(): ReactNode {
-  return <AccountList name="suspendedGyms" query={useSuspendedGyms()} renderItem={renderGym} />;
+  return <ModerationList name="suspendedGyms" query={useSuspendedGyms()} renderItem={renderGym} />;
 }
 
 function renderGym({ item }: { item: SuspendedGym }): ReactElement {

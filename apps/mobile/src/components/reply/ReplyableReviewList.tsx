@@ -23,7 +23,7 @@ interface ReplyableReviewListProps {
 /** The reviews of the user's own gym or coach profile, each with its reply actions. */
 export function ReplyableReviewList({ author, ...listProps }: ReplyableReviewListProps): ReactNode {
   const { t } = useTranslation();
-  // The form lives outside the rows, which the list recycles for other reviews.
+  // The form is rendered outside the rows, which the list recycles for other reviews.
   const [editedReview, setEditedReview] = useState<Review | null>(null);
 
   const renderReview = useCallback(
@@ -31,7 +31,7 @@ export function ReplyableReviewList({ author, ...listProps }: ReplyableReviewLis
       <ReviewCard
         review={review}
         subtitle={"gym" in review ? review.gym.name : undefined}
-        menu={<ReviewMenu review={{ ...review, reply: null }} />}
+        menu={<ReviewMenu review={review} isOwnReply />}
         replyTitle={t("dashboard.reply.label")}
       >
         <ReplyActions

@@ -7,7 +7,7 @@ import { Field } from "@/components/ui/Field";
 import { Section } from "@/components/ui/Section";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { NO_RATING, type ReviewValues, setCoachRating } from "@/domain/review-form";
+import { NO_RATING, type ReviewValues, setCoachRating } from "@/domain/forms/review-form";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import type { CoachSummary } from "@/types/api.generated";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RatingInput } from "@/components/rating/RatingInput";
 import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import type { ReviewValues } from "@/domain/review-form";
+import type { ReviewValues } from "@/domain/forms/review-form";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 
 interface GymRatingFieldProps {

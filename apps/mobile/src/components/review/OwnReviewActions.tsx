@@ -5,10 +5,9 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
-import { useConfirmation } from "@/context/confirmation-context";
 import { useCurrentTime } from "@/context/CurrentTimeProvider";
-import { useToasts } from "@/context/toast-context";
 import { useDeleteReview } from "@/hooks/review/use-own-reviews";
+import { useConfirmedAction } from "@/hooks/ui/use-confirmed-action";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { OwnReview } from "@/types/api.generated";
 
@@ -20,8 +19,7 @@ interface OwnReviewActionsProps {
 export function OwnReviewActions({ review, gymName }: OwnReviewActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { showSuccess, showError } = useToasts();
+  const runConfirmedAction = useConfirmedAction();
   const { instant, toCairoTime } = useCurrentTime();
   const { formatDate } = useFormatters();
   const deletion = useDeleteReview();
@@ -30,17 +28,16 @@ export function OwnReviewActions({ review, gymName }: OwnReviewActionsProps): Re
   const date = formatDate(toCairoTime(review.editDeadline).date);
   const isEditable = isWithin30Days && review.gym !== null;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return runConfirmedAction({
       title: t("review.mine.deleteTitle"),
       message: isWithin30Days
         ? t("review.mine.deleteMessageWithLimit", { date })
         : t("review.mine.deleteMessage"),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
+      successMessage: t("review.deleted"),
+      action: () => deletion.mutateAsync(review.id),
     });
-    if (!isConfirmed) return;
-    await deletion.mutateAsync(review.id).then(() => showSuccess(t("review.deleted")), showError);
   }
 
   return (
@@ -70,7 +67,7 @@ export function OwnReviewActions({ review, gymName }: OwnReviewActionsProps): Re
           accessibilityLabel={t("review.mine.deleteLabel", { name: gymName })}
           // The list recycles this component, so the pending deletion can be another review's.
           isLoading={deletion.isPending && deletion.variables === review.id}
-          onPress={() => void confirmDeletion()}
+          onPress={confirmDeletion}
         />
       </Row>
     </Row>

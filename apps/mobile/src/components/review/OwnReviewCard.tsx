@@ -7,13 +7,13 @@ import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
+import { QuoteBlock } from "@/components/ui/QuoteBlock";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { OwnCoachRating, OwnReview } from "@/types/api.generated";
 import { OwnReviewActions } from "./OwnReviewActions";
-import { ReplyBlock } from "./ReplyBlock";
 
 export function OwnReviewCard({ review }: { review: OwnReview }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }): ReactNode {
   const header = (
     <Row gap="md">
       {gym ? (
-        <GymThumbnail photo={gym.photo} sport={undefined} size={44} />
+        <GymThumbnail photo={gym.photo} sport={gym.sports[0]} size={44} />
       ) : (
         <IconTile icon="eye-off-outline" tone="neutral" />
       )}
@@ -58,7 +58,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }): ReactNode {
         <Text align="script">{review.text}</Text>
       </Column>
       {review.reply !== null && (
-        <ReplyBlock title={t("gym.reviews.ownerReply")} text={review.reply} />
+        <QuoteBlock title={t("gym.reviews.ownerReply")} text={review.reply} />
       )}
       {review.coachRatings.map((coachRating) => (
         <CoachRatingSummary key={coachRating.coach.id} {...coachRating} />
@@ -83,7 +83,7 @@ function CoachRatingSummary({ coach, rating, reply }: OwnCoachRating): ReactNode
         <Stars rating={rating} size={13} />
       </Row>
       {reply !== null && (
-        <ReplyBlock title={t("review.mine.coachReply", { name: coach.name })} text={reply} />
+        <QuoteBlock title={t("review.mine.coachReply", { name: coach.name })} text={reply} />
       )}
     </Column>
   );

@@ -5,12 +5,12 @@ import { Stars } from "@/components/rating/Stars";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { QuoteBlock } from "@/components/ui/QuoteBlock";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/i18n/use-formatters";
 import { SPACING } from "@/theme/metrics";
 import type { Review } from "@/types/api.generated";
-import { ReplyBlock } from "./ReplyBlock";
 
 interface ReviewCardProps {
   review: Review;
@@ -65,7 +65,7 @@ export function ReviewCard({
         <Text align="script">{review.text}</Text>
       </Column>
       {review.reply !== null && (
-        <ReplyBlock title={replyTitle ?? t("gym.reviews.ownerReply")} text={review.reply} />
+        <QuoteBlock title={replyTitle ?? t("gym.reviews.ownerReply")} text={review.reply} />
       )}
       {children}
     </Card>

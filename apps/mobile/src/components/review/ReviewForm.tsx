@@ -2,9 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
-import { ErrorNotice } from "@/components/ui/ErrorNotice";
-import { Footer } from "@/components/ui/Footer";
+import { FormFooter } from "@/components/ui/FormFooter";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import {
@@ -12,7 +10,7 @@ import {
   omitUnlistedCoaches,
   REVIEW_TEXT_LENGTH,
   type ReviewValues,
-} from "@/domain/review-form";
+} from "@/domain/forms/review-form";
 import type { ReviewDraft } from "@/hooks/review/use-review-draft";
 import { useFormSubmission } from "@/hooks/ui/use-form-submission";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
@@ -49,7 +47,7 @@ export function ReviewForm({
     defaultValues: initialValues,
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty && !draft?.isSaved);
-  const { submitForm, isSubmitting, formError } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     await onSave(omitUnlistedCoaches(values, coaches));
     allowLeaving();
     onSaved();
@@ -82,10 +80,11 @@ export function ReviewForm({
         />
         <CoachRatingsField control={form.control} coaches={coaches} />
       </ScrollContent>
-      <Footer>
-        <ErrorNotice error={formError} />
-        <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-      </Footer>
+      <FormFooter
+        submission={submission}
+        submitLabel={submitLabel}
+        fieldErrors={form.formState.errors}
+      />
     </>
   );
 }

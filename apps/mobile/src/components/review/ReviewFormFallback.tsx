@@ -5,7 +5,7 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { RowsSkeleton, Skeleton } from "@/components/ui/Skeleton";
 import { Column } from "@/components/ui/Stack";
 
-/** Stands in for `ReviewForm` while `query` loads its data, or has failed to. */
+/** Replaces `ReviewForm` while `query` loads its data, or has failed to. */
 export function ReviewFormFallback({ query }: { query: UseQueryResult }): ReactNode {
   return (
     <ScrollContent>

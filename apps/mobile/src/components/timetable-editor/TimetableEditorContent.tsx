@@ -34,19 +34,21 @@ export function TimetableEditorContent({
 }: TimetableEditorContentProps): ReactNode {
   const { t } = useTranslation();
   const { now } = useCurrentTime();
-  const [timetableKind, setTimetableKind] = useState(() => getTimetableKind(listing, now.date));
+  const [selectedKind, setSelectedKind] = useState(() => getTimetableKind(listing, now.date));
   const [dayOfWeek, setDayOfWeek] = useState(now.dayOfWeek);
   const [task, setTask] = useState<ClassTask | null>(null);
   const [lastDraft, setLastDraft] = useState<ClassDraft | null>(null);
 
   const ramadanDates = getRamadanDates(listing);
   const isEmpty = listing.classSessions.length === 0 && ramadanDates === null;
-  const isRamadan = timetableKind === "ramadan" && !isEmpty;
+  const timetableKind = isEmpty ? "regular" : selectedKind;
+  const isRamadan = timetableKind === "ramadan";
   const needsRamadanSetup = isRamadan && ramadanDates === null;
   const addLabel = t(isRamadan ? "timetableEditor.addRamadanClass" : "timetableEditor.addClass");
 
   function showSavedClass(draft: ClassDraft): void {
     if (!draft.daysOfWeek.includes(dayOfWeek)) setDayOfWeek(Math.min(...draft.daysOfWeek));
+    setSelectedKind(timetableKind);
     setLastDraft(draft);
     setTask(null);
   }
@@ -61,7 +63,7 @@ export function TimetableEditorContent({
             message={t("timetableEditor.emptyMessage")}
           />
         ) : (
-          <TimetableKindSelector value={timetableKind} onChange={setTimetableKind} />
+          <TimetableKindSelector value={timetableKind} onChange={setSelectedKind} />
         )}
         {isRamadan && <RamadanPanel listing={listing} />}
         {!isEmpty && !needsRamadanSetup && (
@@ -94,7 +96,7 @@ export function TimetableEditorContent({
           ) : (
             <AddClassForm
               listing={listing}
-              timetableKind={isRamadan ? "ramadan" : "regular"}
+              timetableKind={timetableKind}
               title={task.kind === "add" ? addLabel : t("timetableEditor.duplicateClass")}
               initialDraft={
                 task.kind === "add"

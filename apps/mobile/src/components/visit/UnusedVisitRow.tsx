@@ -18,7 +18,7 @@ export function UnusedVisitRow({ visit, title, onPress }: UnusedVisitRowProps): 
   return (
     <ListRow
       title={title}
-      leading={<GymThumbnail photo={visit.gym.photo} sport={undefined} size={44} />}
+      leading={<GymThumbnail photo={visit.gym.photo} sport={visit.gym.sports[0]} size={44} />}
       onPress={onPress}
     >
       <Text variant="caption" color="accent">

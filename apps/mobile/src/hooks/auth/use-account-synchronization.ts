@@ -7,7 +7,7 @@ import { queryKeys } from "@/lib/query-keys";
 import { useCurrentUser, useUpdateCurrentUser } from "./use-current-user";
 import { useIsSignedIn } from "./use-is-signed-in";
 
-/** Keeps the device and the server's account in agreement, whichever screen is open. */
+/** Synchronizes the device with the account on the server, whichever screen is open. */
 export function useAccountSynchronization(): void {
   // This makes Saved readable offline even if the tab was never opened.
   useSavedGyms();

@@ -36,11 +36,15 @@ export function useUpdateCurrentUser({
   return useMutation({
     mutationFn: (update) => updateCurrentUser(api, update),
     meta: { isAutomatic },
-    onSuccess: (user) => {
+    onSuccess: (user, update) => {
       // A response that arrives after a sign-out must not cache the user again.
       queryClient.setQueryData<User>(queryKeys.account.user, (cachedUser) =>
         cachedUser?.id === user.id ? user : cachedUser,
       );
+      // Public reviews hold the display name.
+      if (update.displayName !== undefined) {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.public.reviews });
+      }
     },
   });
 }

@@ -1,16 +1,16 @@
 import {
+  type InfiniteData,
+  type QueryClient,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type QueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useLayoutEffect, useMemo } from "react";
 import { useApi } from "@/context/api-context";
 import type { GymSearch } from "@/domain/gym-filters";
 import { usePreviousDataWhileOnline } from "@/hooks/network/use-previous-data-while-online";
-import { flattenPages, PAGING_OPTIONS, type Page, type PagedQuery } from "@/lib/paging";
+import { flattenPages, type Page, type PagedQuery, PAGING_OPTIONS } from "@/lib/paging";
 import { queryKeys } from "@/lib/query-keys";
 import { fetchGym, fetchGymMarkers, fetchGymReviews, fetchGyms } from "@/services/gym-service";
 import type { Gym, GymMarker, GymPage, ReviewPage } from "@/types/api.generated";
@@ -39,6 +39,16 @@ export function useGym(gymId: string): UseQueryResult<Gym> {
   const api = useApi();
   const queryClient = useQueryClient();
   const listedGym = useMemo(() => findListedGym(queryClient, gymId), [queryClient, gymId]);
+
+  // `initialData` is ignored for a gym that was opened before, however old that cached copy is.
+  useLayoutEffect(() => {
+    const queryKey = queryKeys.public.gym(gymId);
+    const cachedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    if (listedGym && listedGym.updatedAt > cachedAt) {
+      queryClient.setQueryData(queryKey, listedGym.gym, { updatedAt: listedGym.updatedAt });
+    }
+  }, [gymId, listedGym, queryClient]);
+
   return useQuery({
     queryKey: queryKeys.public.gym(gymId),
     queryFn: () => fetchGym(api, gymId),

@@ -1,32 +1,19 @@
+import type { UseMutationResult } from "@tanstack/react-query";
 import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationOptions,
-  type UseMutationResult,
-} from "@tanstack/react-query";
-import { isConnectionError } from "@/lib/api-error";
+  type AffectedQueries,
+  type InvalidatingMutationOptions,
+  useInvalidatingMutation,
+} from "@/hooks/network/use-invalidating-mutation";
 import { queryKeys } from "@/lib/query-keys";
 
-/** Refreshes every query that can hold a gym. It waits only for the user's own listings. */
-async function refreshListingCaches(queryClient: QueryClient): Promise<void> {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.public.all });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.account.savedGyms });
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.account.listings }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.account.coachProfile }),
-  ]);
-}
+const AFFECTED_QUERIES: AffectedQueries = {
+  awaitedKeys: [queryKeys.account.listings, queryKeys.account.coachProfile],
+  backgroundKeys: [queryKeys.public.all, queryKeys.account.savedGyms],
+};
 
-/** A write to a gym or a coach profile. It stays pending until the screens hold its result. */
+/** A write to a gym or a coach profile, which refreshes every query that can hold either. */
 export function useListingMutation<Result, Variables = void>(
-  options: Omit<UseMutationOptions<Result, Error, Variables>, "onSettled">,
+  options: InvalidatingMutationOptions<Result, Variables>,
 ): UseMutationResult<Result, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...options,
-    // A refusal also refreshes: it often means that the cached data is out of date.
-    onSettled: (_result, error) =>
-      isConnectionError(error) ? undefined : refreshListingCaches(queryClient),
-  });
+  return useInvalidatingMutation(AFFECTED_QUERIES, options);
 }

@@ -1,17 +1,25 @@
 import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
   type InfiniteData,
   type QueryClient,
+  useInfiniteQuery,
   type UseMutationResult,
+  useQueryClient,
 } from "@tanstack/react-query";
 import { useApi } from "@/context/api-context";
 import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
-import { PAGING_OPTIONS, type PagedQuery } from "@/lib/paging";
+import {
+  type AffectedQueries,
+  useInvalidatingMutation,
+} from "@/hooks/network/use-invalidating-mutation";
+import { type PagedQuery, PAGING_OPTIONS } from "@/lib/paging";
 import { queryKeys } from "@/lib/query-keys";
 import { blockReviewer, deleteBlock, fetchBlocks } from "@/services/block-service";
 import type { BlockPage, ReviewPage } from "@/types/api.generated";
+
+const AFFECTED_QUERIES: AffectedQueries = {
+  awaitedKeys: [queryKeys.account.blockedUsers],
+  backgroundKeys: [queryKeys.public.reviews, queryKeys.account.listings],
+};
 
 interface BlockedReviewer {
   reviewId: string;
@@ -31,19 +39,16 @@ export function useBlocks(): PagedQuery<BlockPage> {
 export function useBlockReviewer(): UseMutationResult<void, Error, BlockedReviewer> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(AFFECTED_QUERIES, {
     mutationFn: ({ reviewId }) => blockReviewer(api, reviewId),
     onSuccess: (_result, { displayName }) => removeCachedReviews(queryClient, displayName),
-    onSettled: () => void invalidateBlockQueries(queryClient),
   });
 }
 
 export function useDeleteBlock(): UseMutationResult<void, Error, string> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(AFFECTED_QUERIES, {
     mutationFn: (blockId) => deleteBlock(api, blockId),
-    onSettled: () => invalidateBlockQueries(queryClient),
   });
 }
 
@@ -60,14 +65,4 @@ function removeCachedReviews(queryClient: QueryClient, displayName: string): voi
         })),
       },
   );
-}
-
-function invalidateBlockQueries(queryClient: QueryClient): Promise<unknown> {
-  const affectedKeys = [
-    queryKeys.account.blockedUsers,
-    queryKeys.public.reviews,
-    queryKeys.account.listings,
-    queryKeys.account.coachProfileReviews,
-  ];
-  return Promise.all(affectedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }

@@ -1,5 +1,8 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useApi } from "@/context/api-context";
+import {
+  type AffectedQueries,
+  useInvalidatingMutation,
+} from "@/hooks/network/use-invalidating-mutation";
 import { queryKeys } from "@/lib/query-keys";
 import {
   banUser,
@@ -10,6 +13,11 @@ import {
   unbanUser,
 } from "@/services/moderation-service";
 import type { BanInput } from "@/types/api.generated";
+
+const AFFECTED_QUERIES: AffectedQueries = {
+  awaitedKeys: [queryKeys.account.all],
+  backgroundKeys: [queryKeys.public.all],
+};
 
 interface ModeratorActions {
   dismissReport: (reportId: string) => Promise<void>;
@@ -24,14 +32,8 @@ interface ModeratorActions {
 /** Each action settles when the moderation lists are current. */
 export function useModeratorActions(): ModeratorActions {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync, isPending } = useInvalidatingMutation(AFFECTED_QUERIES, {
     mutationFn: (sendRequest: () => Promise<void>) => sendRequest(),
-    // Also after a refusal, which means that the author or another moderator acted first.
-    onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.public.all });
-      return queryClient.invalidateQueries({ queryKey: queryKeys.account.all });
-    },
   });
 
   return {

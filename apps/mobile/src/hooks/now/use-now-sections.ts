@@ -43,11 +43,13 @@ export function useNowSections(): NowQuery {
     !!lastUpcomingClass &&
     !startsAfterTwoHours(lastUpcomingClass, now);
   // With pages left unfetched, an empty section would wrongly say that nothing is running.
-  const hasRunOutOfClasses =
+  const areFetchedPagesExhausted =
     sections.running.length === 0 &&
     (runningQuery.hasNextPage || (hasMoreStartingSoon && sections.startingSoon.length === 0));
   const isOutdated =
-    hasRunOutOfClasses || hasWindowEnded(runningQuery, now) || hasWindowEnded(upcomingQuery, now);
+    areFetchedPagesExhausted ||
+    hasWindowEnded(runningQuery, now) ||
+    hasWindowEnded(upcomingQuery, now);
 
   const { refetch: refetchRunning } = runningQuery;
   const { refetch: refetchUpcoming } = upcomingQuery;

@@ -2,12 +2,15 @@ import {
   type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
-  useMutation,
   type UseMutationResult,
   useQueryClient,
 } from "@tanstack/react-query";
 import { useApi } from "@/context/api-context";
 import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
+import {
+  type AffectedQueries,
+  useInvalidatingMutation,
+} from "@/hooks/network/use-invalidating-mutation";
 import { type PagedQuery, PAGING_OPTIONS } from "@/lib/paging";
 import { queryKeys } from "@/lib/query-keys";
 import {
@@ -18,20 +21,16 @@ import {
 } from "@/services/review-service";
 import type { OwnReview, OwnReviewPage, ReviewInput, ReviewUpdate } from "@/types/api.generated";
 
-/**
- * Ratings appear in most public queries. It runs after a failure too: a request that timed out
- * may have succeeded, and a refusal can mean that the cached coaches or visits are outdated.
- */
-function invalidateReviewQueries(queryClient: QueryClient): void {
-  for (const queryKey of [
+const AFFECTED_QUERIES: AffectedQueries = {
+  awaitedKeys: [],
+  // Ratings appear in most public queries.
+  backgroundKeys: [
     queryKeys.public.all,
     queryKeys.account.savedGymList,
     queryKeys.account.reviews,
     queryKeys.account.visits,
-  ]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-}
+  ],
+};
 
 /** Shows a write in My reviews before the refetch ends. A null `review` removes the item. */
 function setCachedReview(queryClient: QueryClient, id: string, review: OwnReview | null): void {
@@ -57,10 +56,8 @@ export function useOwnReviews(): PagedQuery<OwnReviewPage> {
 
 export function useCreateReview(gymId: string): UseMutationResult<OwnReview, Error, ReviewInput> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(AFFECTED_QUERIES, {
     mutationFn: (input) => createReview(api, gymId, input),
-    onSettled: () => invalidateReviewQueries(queryClient),
   });
 }
 
@@ -69,19 +66,17 @@ export function useUpdateReview(
 ): UseMutationResult<OwnReview, Error, ReviewUpdate> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(AFFECTED_QUERIES, {
     mutationFn: (update) => updateReview(api, reviewId, update),
     onSuccess: (review) => setCachedReview(queryClient, reviewId, review),
-    onSettled: () => invalidateReviewQueries(queryClient),
   });
 }
 
 export function useDeleteReview(): UseMutationResult<void, Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(AFFECTED_QUERIES, {
     mutationFn: (reviewId) => deleteReview(api, reviewId),
     onSuccess: (_response, reviewId) => setCachedReview(queryClient, reviewId, null),
-    onSettled: () => invalidateReviewQueries(queryClient),
   });
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { useDependencies } from "@/context/dependencies-context";
-import { EMPTY_REVIEW_VALUES, type ReviewValues } from "@/domain/review-form";
+import { EMPTY_REVIEW_VALUES, type ReviewValues } from "@/domain/forms/review-form";
 import { readReviewDraft, writeReviewDraft } from "@/lib/review-drafts";
 
 export interface ReviewDraft {

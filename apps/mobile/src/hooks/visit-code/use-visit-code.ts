@@ -29,7 +29,8 @@ export function useRegenerateVisitCode(gymId: string): UseMutationResult<VisitCo
   const queryKey = queryKeys.account.visitCode(gymId);
   return useMutation({
     mutationFn: () => regenerateVisitCode(api, gymId),
-    onSuccess: (visitCode) => queryClient.setQueryData(queryKey, visitCode),
+    // Unlike `setQueryData`, this creates no cache entry while no screen shows the code.
+    onSuccess: (visitCode) => queryClient.setQueriesData({ queryKey }, visitCode),
     // The server may have replaced the code although its response was lost.
     onError: () => void queryClient.resetQueries({ queryKey }),
   });

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { useDependencies } from "@/context/dependencies-context";
 import { type LocationFailure, usePositionReader } from "@/hooks/location/use-position-reader";
-import { ApiError } from "@/lib/api-error";
+import { hasErrorCode } from "@/lib/api-error";
 import type { Visit } from "@/types/api.generated";
 import { useVerifyVisit } from "./use-visits";
 
@@ -24,8 +24,7 @@ interface VisitScan {
 
 /** Whether the server refused the payload itself, so that sending it again cannot succeed. */
 function isPayloadRefused(error: Error | null): boolean {
-  const refusalCodes = ["visit_code_invalid", "visit_code_outdated", "owner_cannot_review"];
-  return error instanceof ApiError && refusalCodes.includes(error.code);
+  return hasErrorCode(error, "visit_code_invalid", "visit_code_outdated", "owner_cannot_review");
 }
 
 export function useVisitScan(gymId: string): VisitScan {

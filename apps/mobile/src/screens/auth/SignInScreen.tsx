@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
 import { BrandHeader } from "@/components/auth/BrandHeader";
 import { CodeStep } from "@/components/auth/CodeStep";
 import { DisplayNameStep } from "@/components/auth/DisplayNameStep";
@@ -7,6 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useAccountGate } from "@/context/account-gate-context";
 import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
 import type { SentCode } from "@/hooks/auth/use-sign-in";
+import { useHardwareBack } from "@/hooks/ui/use-hardware-back";
 
 export function SignInScreen(): ReactNode {
   return (
@@ -25,6 +27,7 @@ function CurrentStep(): ReactNode {
     isSignedIn ? "displayName" : "email",
   );
   const [sentCode, setSentCode] = useState<SentCode>();
+  useHardwareBack(useIsFocused() && step === "code", () => setStep("email"));
 
   if (step === "displayName" && isSignedIn) return <DisplayNameStep onSaved={completeSignIn} />;
   if (step === "code" && sentCode) {

@@ -14,6 +14,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Column } from "@/components/ui/Stack";
+import { RegenerateCodeButton } from "@/components/visit-code/RegenerateCodeButton";
 import { getListingState } from "@/domain/listing";
 import { DAY_COUNTS } from "@/domain/statistics";
 import { useStatistics } from "@/hooks/dashboard/use-statistics";
@@ -70,6 +71,7 @@ export function DashboardScreen({ route }: ScreenProps<"Dashboard">): ReactNode 
               {(statistics) => <StatisticsPanel statistics={statistics} />}
             </AccountQueryView>
             <VisitCodeRow gymId={gymId} />
+            <RegenerateCodeButton gymId={gymId} />
             <View style={styles.reviewsHeading}>
               <Section
                 title={t("gym.reviews.title")}

@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AreaButton } from "@/components/explore/AreaButton";
 import { ExploreSearchBar } from "@/components/explore/ExploreSearchBar";
@@ -11,6 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { EMPTY_FILTERS } from "@/domain/gym-filters";
 import { useFilters } from "@/hooks/filters/use-filters";
+import { useHardwareBack } from "@/hooks/ui/use-hardware-back";
 import { useStoreSelector } from "@/store/use-store-selector";
 
 export function ExploreScreen(): ReactNode {
@@ -22,6 +24,8 @@ export function ExploreScreen(): ReactNode {
   const { filters, updateFilters } = useFilters();
   const position = useStoreSelector((state) => state.filters.position);
   const search = useMemo(() => ({ filters, position, query }), [filters, position, query]);
+
+  useHardwareBack(useIsFocused() && isMapVisible, () => setIsMapVisible(false));
 
   function clearFilters(): void {
     updateFilters(EMPTY_FILTERS);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccountList } from "@/components/moderation/AccountList";
+import { ModerationList } from "@/components/moderation/ModerationList";
 import { BlockRow } from "@/components/moderation/BlockRow";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -12,7 +12,7 @@ export function BlockedUsersScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t("account.blockedUsers.title")} />
-      <AccountList name="blocks" query={useBlocks()} renderItem={renderBlock} />
+      <ModerationList name="blocks" query={useBlocks()} renderItem={renderBlock} />
     </Screen>
   );
 }

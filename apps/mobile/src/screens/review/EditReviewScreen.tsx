@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useToasts } from "@/context/toast-context";
-import { getEditableCoaches, getReviewValues } from "@/domain/review-form";
+import { getEditableCoaches, getReviewValues } from "@/domain/forms/review-form";
 import { useGym } from "@/hooks/gym/use-gyms";
 import { useOwnReviews, useUpdateReview } from "@/hooks/review/use-own-reviews";
 import { flattenPages } from "@/lib/paging";

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { AccountPagedList } from "@/components/auth/AccountPagedList";
 import { OwnReviewCard } from "@/components/review/OwnReviewCard";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
-import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
@@ -74,7 +74,7 @@ export function MyReviewsScreen({ navigation }: ScreenProps<"MyReviews">): React
   return (
     <Screen>
       <ScreenHeader title={t("review.mine.title")} />
-      <PagedList
+      <AccountPagedList
         query={reviewsQuery}
         renderItem={renderReview}
         header={header}

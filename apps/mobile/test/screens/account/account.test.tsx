@@ -6,12 +6,8 @@ import { buildGym, buildPage, buildReview } from "../../support/gym-builders";
 import { buildDraft, buildListing } from "../../support/listing-builders";
 import { advanceTimers, renderApp } from "../../support/render-app";
 import { renderGymDetail } from "../../support/render-gym-detail";
-import {
-  createSignInApi,
-  fillField,
-  pressControl,
-  submitEmailAndCode,
-} from "../../support/sign-in-steps";
+import { createSignInApi, submitEmailAndCode } from "../../support/sign-in-steps";
+import { fillField, pressControl } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 const UNAUTHORIZED = buildErrorResponse(401, { code: "unauthorized" });

@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { buildErrorResponse } from "../../fakes/fake-api";
 import { createFakeClock } from "../../fakes/fake-clock";
+import { createFakeHardwareBack } from "../../support/hardware-back";
 import { advanceTimers, renderApp } from "../../support/render-app";
 import {
   createSignInApi,
-  fillField,
   NEW_TOKEN,
-  pressControl,
   submitEmail,
   submitEmailAndCode,
 } from "../../support/sign-in-steps";
+import { fillField, pressControl } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 function renderSignIn(account = buildUser()) {
@@ -117,6 +117,16 @@ describe("the code step", () => {
     await pressControl("Resend code");
 
     expect(api.getRequests("POST /auth/request-code")).toHaveLength(2);
+  });
+
+  it("returns to the email step on Android's back button", async () => {
+    const pressBack = createFakeHardwareBack();
+    await renderSignIn();
+    await submitEmail();
+
+    await pressBack();
+
+    expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
   });
 
   it("returns to the typed address on Change email", async () => {

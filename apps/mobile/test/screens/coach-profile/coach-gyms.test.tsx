@@ -7,8 +7,8 @@ import {
   buildLinkedGym,
 } from "../../support/coach-profile-builders";
 import { buildGym, buildPage } from "../../support/gym-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { advanceTimers, renderApp } from "../../support/render-app";
+import { pressButtons } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 describe("a gym on the coach's profile", () => {

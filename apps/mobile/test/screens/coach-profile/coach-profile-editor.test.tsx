@@ -5,6 +5,7 @@ import { buildErrorResponse, createFakeApi } from "../../fakes/fake-api";
 import { buildCoachProfile } from "../../support/coach-profile-builders";
 import { buildPhoto } from "../../support/gym-builders";
 import { advanceTimers, renderApp } from "../../support/render-app";
+import { fillField } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 const BIO_LABEL = "About you (optional)";
@@ -40,10 +41,6 @@ async function renderEditor(
   return { ...app, saveProfile, selectPhotos };
 }
 
-function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 it("suggests the display name for a new profile", async () => {
   await renderEditor(null, { account: buildUser({ displayName: "Nour Hassan" }) });
 
@@ -52,7 +49,7 @@ it("suggests the display name for a new profile", async () => {
 
 it("sends ١٢ years of experience as 12", async () => {
   const { api, saveProfile } = await renderEditor();
-  fillField("Years of experience", "١٢");
+  await fillField("Years of experience", "١٢");
 
   await saveProfile();
 
@@ -63,7 +60,7 @@ it("sends ١٢ years of experience as 12", async () => {
 
 it.each(["", "2.5", "61"])("refuses %j years of experience", async (text) => {
   const { saveProfile } = await renderEditor();
-  fillField("Years of experience", text);
+  await fillField("Years of experience", text);
 
   await saveProfile();
 
@@ -80,7 +77,7 @@ it("refuses a profile without a sport", async () => {
 
 it("keeps the typed bio when saving fails offline", async () => {
   const { api, saveProfile } = await renderEditor();
-  fillField(BIO_LABEL, "National champion.");
+  await fillField(BIO_LABEL, "National champion.");
   api.setReachable(false);
 
   await saveProfile();
@@ -97,7 +94,7 @@ it("uploads the selected photo again after its upload failed", async () => {
     buildErrorResponse(503, { code: "service_unavailable" }),
   );
   fireEvent.press(screen.getByRole("checkbox", { name: "Boxing" }));
-  fillField("Years of experience", "8");
+  await fillField("Years of experience", "8");
   await selectPhotos(["file:///portrait.jpg"]);
   await saveProfile();
 
@@ -135,7 +132,7 @@ it("asks before closing when only the photo has changed", async () => {
 
 it("restores the typed bio after the system ended the app", async () => {
   const { storage } = await renderEditor();
-  fillField(BIO_LABEL, "National champion.");
+  await fillField(BIO_LABEL, "National champion.");
   const storedDraft = await storage.getItem(STORAGE_KEYS.coachProfileDraft);
   screen.unmount();
   // A process that is ended runs no cleanup, so its draft stays in storage.
@@ -148,7 +145,7 @@ it("restores the typed bio after the system ended the app", async () => {
 
 it("removes the draft when the changes are discarded", async () => {
   const { user, storage } = await renderEditor();
-  fillField(BIO_LABEL, "National champion.");
+  await fillField(BIO_LABEL, "National champion.");
 
   await user.press(screen.getByRole("button", { name: "Close" }));
   await user.press(await screen.findByRole("button", { name: "Discard" }));

@@ -3,8 +3,8 @@ import type { GymCoach } from "@/types/api.generated";
 import { buildErrorResponse, createFakeApi } from "../../fakes/fake-api";
 import { buildClaimableCoach, buildGymCoach } from "../../support/coach-profile-builders";
 import { buildGym, buildPage, MONDAY } from "../../support/gym-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { renderApp } from "../../support/render-app";
+import { pressButtons } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 const gymId = buildGym().id;

@@ -3,7 +3,9 @@ import type { GymListItem } from "@/types/api.generated";
 import { createFakeApi } from "../../fakes/fake-api";
 import { createFakeMaps } from "../../fakes/fake-maps";
 import { buildClassSession, buildGym, buildPage, TUESDAY } from "../../support/gym-builders";
+import { createFakeHardwareBack } from "../../support/hardware-back";
 import { advanceTimers, renderApp } from "../../support/render-app";
+import { pressButtons } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 async function renderExplore(gym: GymListItem = buildGym(), options = {}) {
@@ -12,6 +14,10 @@ async function renderExplore(gym: GymListItem = buildGym(), options = {}) {
   const app = await renderApp({ api, ...options });
   await screen.findByText(gym.name);
   return app;
+}
+
+function getGymCard() {
+  return screen.getByRole("button", { name: "Nile Boxing Club" });
 }
 
 function buildGymMatchingOnTuesday() {
@@ -24,13 +30,13 @@ describe("a card", () => {
   it("shows the running class", async () => {
     await renderExplore(buildGym({ classSessions: [buildClassSession({ title: "Pad work" })] }));
 
-    expect(screen.getByRole("button", { name: /Pad work.*until 7:30\sPM/ })).toBeOnTheScreen();
+    expect(getGymCard()).toHaveTextContent(/Pad work.*until 7:30\sPM/);
   });
 
   it("shows the class that matched instead of the running one", async () => {
     await renderExplore(buildGymMatchingOnTuesday());
 
-    expect(screen.getByRole("button", { name: /Sparring.*Tomorrow, 6:00\sPM/ })).toBeOnTheScreen();
+    expect(getGymCard()).toHaveTextContent(/Sparring.*Tomorrow, 6:00\sPM/);
   });
 
   it("opens the timetable on the day of the class that matched", async () => {
@@ -97,6 +103,16 @@ describe("Near me", () => {
 
     expect(links.openSettings).toHaveBeenCalledTimes(1);
   });
+});
+
+it("returns from the map to the list on Android's back button", async () => {
+  const pressBack = createFakeHardwareBack();
+  await renderExplore();
+  await pressButtons("Map");
+
+  await pressBack();
+
+  expect(await screen.findByRole("button", { name: "Map" })).toBeOnTheScreen();
 });
 
 it("explains a missing map when the build has no map key", async () => {

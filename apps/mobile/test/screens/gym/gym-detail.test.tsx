@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { buildErrorResponse, createFakeApi } from "../../fakes/fake-api";
 import { buildGym, buildPage, buildPhoto, buildReview } from "../../support/gym-builders";
-import { renderApp } from "../../support/render-app";
+import { advanceTimers, renderApp } from "../../support/render-app";
 import { renderGymDetail } from "../../support/render-gym-detail";
+import { pressButtons, pressControl } from "../../support/user-actions";
 
 it("opens from the list's data without a request for the gym", async () => {
   const gym = buildGym({ name: "Nile Boxing Club", description: "Two rings and twelve bags." });
@@ -14,6 +15,19 @@ it("opens from the list's data without a request for the gym", async () => {
 
   expect(screen.getByText("Two rings and twelve bags.")).toBeOnTheScreen();
   expect(api.getRequests(`GET /gyms/${gym.id}`)).toHaveLength(0);
+});
+
+it("prefers the list's newer copy to the one cached on an earlier visit", async () => {
+  const gym = buildGym({ description: "One ring." });
+  const { api } = await renderGymDetail(gym);
+  await pressButtons("Back");
+  await advanceTimers(1000);
+  api.setResponse("GET /gyms", buildPage([{ ...gym, description: "Two rings." }]));
+  await pressControl("Boxing", "checkbox");
+
+  await pressButtons(/^Nile Boxing Club/);
+
+  expect(await screen.findByText("Two rings.")).toBeOnTheScreen();
 });
 
 it("shows the address with its district and governorate", async () => {

@@ -4,9 +4,9 @@ import { buildErrorResponse, createFakeApi } from "../../fakes/fake-api";
 import { createFakeLocalization } from "../../fakes/fake-localization";
 import { buildPage } from "../../support/gym-builders";
 import { buildDraft, buildListing } from "../../support/listing-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { advanceTimers, renderApp } from "../../support/render-app";
 import { renderListingScreen } from "../../support/render-listing-screen";
+import { pressButtons } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 function renderMyListings(listing: Listing) {
@@ -56,6 +56,18 @@ describe("Listing", () => {
     await user.press(await screen.findByRole("button", { name: "Publish now" }));
 
     expect(await screen.findByText("Your gym is live")).toBeOnTheScreen();
+  });
+
+  it("shows a change that the server saved although its response timed out", async () => {
+    const listing = buildListing();
+    const { api } = await renderListingScreen("Listing", listing);
+    api.withholdResponse(`PATCH /gyms/${listing.id}`);
+    await pressButtons("Hide gym", "Hide");
+    api.setResponse(`GET /me/gyms/${listing.id}`, { ...listing, status: "hidden" });
+
+    await advanceTimers(15_000);
+
+    expect(await screen.findByText("Hidden from visitors")).toBeOnTheScreen();
   });
 
   it("hides the gym from the deletion sheet", async () => {

@@ -2,9 +2,8 @@ import { screen } from "@testing-library/react-native";
 import type { Report, ReportedContent } from "@/types/api.generated";
 import { buildErrorResponse, createFakeApi } from "../../fakes/fake-api";
 import { buildPage } from "../../support/gym-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { renderApp } from "../../support/render-app";
-import { fillField, pressControl } from "../../support/sign-in-steps";
+import { fillField, pressButtons, pressControl } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 const BAN_ENDPOINT = "PUT /moderation/banned-users/author-1";

@@ -1,14 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { buildErrorResponse } from "../../fakes/fake-api";
 import { buildGym, buildPage, buildPhoto, buildReview } from "../../support/gym-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { renderApp } from "../../support/render-app";
-import {
-  createSignInApi,
-  fillField,
-  pressControl,
-  submitEmailAndCode,
-} from "../../support/sign-in-steps";
+import { createSignInApi, submitEmailAndCode } from "../../support/sign-in-steps";
+import { fillField, pressButtons, pressControl } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 const secondPhoto = buildPhoto();

@@ -4,13 +4,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { buildErrorResponse } from "../../fakes/fake-api";
 import { buildGym, buildPage } from "../../support/gym-builders";
 import { renderApp } from "../../support/render-app";
-import {
-  createSignInApi,
-  fillField,
-  NEW_TOKEN,
-  pressControl,
-  submitEmailAndCode,
-} from "../../support/sign-in-steps";
+import { createSignInApi, NEW_TOKEN, submitEmailAndCode } from "../../support/sign-in-steps";
+import { fillField, pressControl } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 const gym = buildGym({ name: "Nile Boxing" });
@@ -75,7 +70,7 @@ describe("Save", () => {
     ]);
   });
 
-  it("is forgotten when Sign in is closed", async () => {
+  it("is cancelled when Sign in is closed", async () => {
     const { api, tokenStorage } = await renderExplore({ isSignedIn: false });
     await pressControl(SAVE_LABEL);
     await pressControl("Close");

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { buildErrorResponse } from "../../fakes/fake-api";
 import { buildClassSession, MONDAY, TUESDAY } from "../../support/gym-builders";
 import { buildListing } from "../../support/listing-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { renderTimetableEditor } from "../../support/render-timetable-editor";
+import { pressButtons } from "../../support/user-actions";
 
 /** The form starts on Monday from 18:00 to 19:00. */
 async function renderNewClass() {

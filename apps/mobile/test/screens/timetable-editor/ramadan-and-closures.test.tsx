@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { buildClassSession } from "../../support/gym-builders";
 import { buildListing } from "../../support/listing-builders";
-import { pressButtons } from "../../support/press-buttons";
 import { renderTimetableEditor } from "../../support/render-timetable-editor";
+import { pressButtons } from "../../support/user-actions";
 
 const regularClass = buildClassSession({ title: "Late sparring", startMin: 1260, endMin: 1350 });
 const ramadanClass = buildClassSession({ title: "After iftar", timetableKind: "ramadan" });

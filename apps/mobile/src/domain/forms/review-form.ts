@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-import { cleanText } from "@/domain/typed-input";
 import type { CoachRatingInput, CoachSummary, Gym, OwnReview } from "@/types/api.generated";
+import { createTextSchema } from "./field-schemas";
 
 export const NO_RATING = 0;
 export const REVIEW_TEXT_LENGTH = { min: 20, max: 1000 };
@@ -17,14 +17,9 @@ export type ReviewValues = z.infer<typeof reviewValuesSchema>;
 export const EMPTY_REVIEW_VALUES: ReviewValues = { rating: NO_RATING, text: "", coachRatings: [] };
 
 export function createReviewSchema(t: TFunction): z.ZodType<ReviewValues, ReviewValues> {
-  const { min, max } = REVIEW_TEXT_LENGTH;
   return reviewValuesSchema.extend({
     rating: z.number().gt(NO_RATING, t("review.ratingRequired")),
-    text: z
-      .string()
-      .overwrite(cleanText)
-      .min(min, t("common.errors.too_short", { min }))
-      .max(max, t("common.errors.too_long", { max })),
+    text: createTextSchema(t, REVIEW_TEXT_LENGTH),
   });
 }
 

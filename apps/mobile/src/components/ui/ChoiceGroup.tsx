@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Field } from "@/components/ui/Field";
-import { Icon } from "@/components/ui/Icon";
-import type { Option } from "@/components/ui/OptionSheet";
-import { Selectable } from "@/components/ui/Selectable";
-import { Column } from "@/components/ui/Stack";
-import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/theme/metrics";
+import { Field } from "./Field";
+import { Icon } from "./Icon";
+import type { Option } from "./OptionSheet";
+import { Selectable } from "./Selectable";
+import { Column } from "./Stack";
+import { Text } from "./Text";
 
 interface ChoiceGroupProps<Value> {
   label: string;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SheetLayout } from "@/components/ui/SheetLayout";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
-import { useSupportContact } from "@/hooks/moderation/use-reporting";
+import { useSupportContact } from "@/hooks/account/use-support-contact";
 import { useOpenUrl } from "@/hooks/ui/use-open-url";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";

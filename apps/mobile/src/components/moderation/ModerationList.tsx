@@ -1,12 +1,9 @@
 import type { ListRenderItem } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountPagedList } from "@/components/auth/AccountPagedList";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PagedList } from "@/components/ui/PagedList";
-import { ScrollContent } from "@/components/ui/ScrollContent";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
-import { useAccountGate } from "@/context/account-gate-context";
-import { useIsSignedIn } from "@/hooks/auth/use-is-signed-in";
 import type { Page, PagedQuery } from "@/lib/paging";
 
 const EMPTY_ICONS = {
@@ -16,35 +13,21 @@ const EMPTY_ICONS = {
   blocks: "ban-outline",
 } as const;
 
-interface AccountListProps<Item> {
+interface ModerationListProps<Item> {
   name: keyof typeof EMPTY_ICONS;
   query: PagedQuery<Page<Item>>;
   renderItem: ListRenderItem<Item>;
 }
 
-/** A block or moderation list, with a signed-out state for a token that has expired. */
-export function AccountList<Item extends { id: string }>({
+/** A list of reports, sanctions or blocks, with the skeleton and empty state of its `name`. */
+export function ModerationList<Item extends { id: string }>({
   name,
   ...listProps
-}: AccountListProps<Item>): ReactNode {
+}: ModerationListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const { openSignIn } = useAccountGate();
-  const isSignedIn = useIsSignedIn();
 
-  if (!isSignedIn && listProps.query.data === undefined) {
-    return (
-      <ScrollContent>
-        <EmptyState
-          icon="lock-closed-outline"
-          title={t("moderation.signedOut.title")}
-          message={t("common.errors.unauthorized")}
-          action={{ label: t("moderation.signedOut.action"), onPress: openSignIn }}
-        />
-      </ScrollContent>
-    );
-  }
   return (
-    <PagedList
+    <AccountPagedList
       {...listProps}
       skeleton={<RowsSkeleton rowCount={3} hasParagraph={name !== "blocks"} />}
       emptyState={

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 import type { BanInput, ReportReason } from "@/types/api.generated";
+import { createTextSchema } from "./field-schemas";
 
 export const REPORT_REASONS = ["spam", "abuse", "fake", "wrong_information", "other"] as const;
 export const MAX_DETAILS_LENGTH = 1000;
@@ -11,14 +12,10 @@ interface ReportValues {
   details: string;
 }
 
-function createTextSchema(t: TFunction, max: number): z.ZodString {
-  return z.string().trim().max(max, t("common.errors.too_long", { max }));
-}
-
 export function createReportSchema(t: TFunction): z.ZodType<ReportValues, ReportValues> {
   return z.object({
     reason: z.enum(REPORT_REASONS, t("moderation.report.reasonRequired")),
-    details: createTextSchema(t, MAX_DETAILS_LENGTH),
+    details: createTextSchema(t, { max: MAX_DETAILS_LENGTH }),
   });
 }
 
@@ -26,7 +23,7 @@ export function createSanctionSchema(
   t: TFunction,
 ): z.ZodType<Required<BanInput>, Required<BanInput>> {
   return z.object({
-    reason: createTextSchema(t, MAX_REASON_LENGTH).min(1, t("moderation.reasonRequired")),
+    reason: createTextSchema(t, { max: MAX_REASON_LENGTH }, t("moderation.reasonRequired")),
     shouldRemoveContent: z.boolean(),
   });
 }

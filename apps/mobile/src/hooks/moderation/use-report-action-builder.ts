@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { MenuAction } from "@/components/ui/MenuButton";
-import { useOpenReport, type ReportSubject } from "@/context/report-context";
+import { type ReportSubject, useOpenReport } from "@/context/report-context";
 
 const ICONS = {
   gym: "flag-outline",
@@ -11,7 +10,13 @@ const ICONS = {
   reviewer: "person-outline",
 } as const;
 
-type BuildReportAction = (kind: ReportSubject["kind"], targetId: string) => MenuAction;
+interface ReportAction {
+  icon: (typeof ICONS)[ReportSubject["kind"]];
+  label: string;
+  onPress: () => void;
+}
+
+type BuildReportAction = (kind: ReportSubject["kind"], targetId: string) => ReportAction;
 
 export function useReportActionBuilder(): BuildReportAction {
   const { t } = useTranslation();

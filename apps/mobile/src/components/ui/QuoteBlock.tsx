@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { Column } from "@/components/ui/Stack";
-import { Text } from "@/components/ui/Text";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
+import { Column } from "./Stack";
+import { Text } from "./Text";
 
-export function ReplyBlock({ title, text }: { title: string; text: string }): ReactNode {
+export function QuoteBlock({ title, text }: { title: string; text: string }): ReactNode {
   return (
     <Column gap="xs" style={useStyles().block}>
       <Text variant="caption" weight="semibold">
