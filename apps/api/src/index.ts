@@ -30,5 +30,5 @@ await runMain(async () => {
     clock: systemClock,
     logger,
   };
-  await startServer(createApp(dependencies), dependencies, config.port);
+  await startServer(createApp(dependencies), dependencies, config.port, config.listenAddress);
 });

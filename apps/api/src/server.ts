@@ -33,10 +33,11 @@ export async function startServer(
   app: { fetch: Parameters<typeof getRequestListener>[0] },
   dependencies: ServerDependencies,
   port: number,
+  listenAddress?: string,
 ): Promise<void> {
   const { database, logger } = dependencies;
   const server = createServer(getRequestListener(app.fetch));
-  await once(server.listen(port), "listening");
+  await once(server.listen(port, listenAddress), "listening");
   logger.info({ address: server.address() }, "Server listening");
   const cleanupInterval = scheduleCleanup(dependencies);
 

@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { z } from "zod";
 
 /** The settings that request handling reads. */
@@ -21,6 +22,8 @@ export interface S3Config {
 interface ServerConfig extends AppConfig {
   databaseUrl: string;
   port: number;
+  /** Undefined listens on every network interface. */
+  listenAddress: string | undefined;
   smtpUrl: string;
   mailFrom: string;
   geocoderBaseUrl: string;
@@ -43,6 +46,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .min(0)
     .max(65_535)
     .default(3000),
+  LISTEN_ADDRESS: z.string().refine(isIP, "must be an IP address").optional(),
   PUBLIC_BASE_URL: httpUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// URL" }),
   MAIL_FROM: z.string("must contain an email address").includes("@"),
@@ -101,6 +105,7 @@ export function loadServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   return {
     databaseUrl: variables.DATABASE_URL,
     port: variables.PORT,
+    listenAddress: variables.LISTEN_ADDRESS,
     publicBaseUrl: variables.PUBLIC_BASE_URL,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,

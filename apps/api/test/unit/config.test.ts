@@ -51,6 +51,7 @@ describe("loadServerConfig", () => {
     ["DATABASE_URL", "mysql://gawla:password@localhost", "must be a postgres:// URL"],
     ["PUBLIC_BASE_URL", "api.gawla.test", "must be an http:// or https:// URL"],
     ["AUTH_CODE_SECRET", "short-secret", "must have at least 32 characters"],
+    ["LISTEN_ADDRESS", "eth0", "must be an IP address"],
     ["PORT", "eighty", "must be an integer from 0 to 65535"],
     ["TRUSTED_PROXY_COUNT", "-1", "must be an integer of at least 0"],
   ])("rejects %s=%s without repeating the value", (name, value, reason) => {
