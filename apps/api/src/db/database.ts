@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -15,6 +16,20 @@ const PLANNER_OPTIONS =
 
 const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
+/** Longer than a statement may run, and than the pool keeps an idle connection (10 s). */
+const SOCKET_TIMEOUT_MS = 12_000;
+
+/**
+ * An unreachable PostgreSQL enforces no timeout of its own. pg's `query_timeout` would keep the
+ * connection, so that a transaction's ROLLBACK waited a second time.
+ */
+function createSocket(): Socket {
+  const socket = new Socket().setTimeout(SOCKET_TIMEOUT_MS);
+  return socket.on("timeout", () =>
+    socket.destroy(new Error(`PostgreSQL sent nothing for ${SOCKET_TIMEOUT_MS} ms.`)),
+  );
+}
+
 /** Opens a connection pool; `database.$client.end()` closes it. */
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
@@ -22,6 +37,9 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     // Together these answer 503 before the phone app's 15 s timeout.
     connectionTimeoutMillis: 5000,
     statement_timeout: 8000,
+    stream: createSocket,
+    // Releases the locks of an API process that hangs, before a statement that waits times out.
+    idle_in_transaction_session_timeout: 6000,
     options: PLANNER_OPTIONS,
   });
   // When PostgreSQL restarts, idle connections emit "error" on the pool and borrowed ones on the
