@@ -8,6 +8,7 @@ import { users } from "../db/schema/users.js";
 import { isCoachPublic, isGymPublic } from "../db/visibility.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { createNotFoundError } from "../lib/api-error.js";
+import { decryptCursor, encryptCursor } from "../lib/cursor-encryption.js";
 import { buildPage, decodeCursor, type Page } from "../lib/pagination.js";
 import type { PageQuery } from "../schemas/common.schema.js";
 import {
@@ -34,8 +35,8 @@ const SHARED_FIELDS = {
 };
 
 /** Selects the reviews after `cursor` whose author the viewer has not blocked. */
-function matchReviewQuery({ cursor, viewerId }: ReviewQuery): SQL | undefined {
-  const sortKey = decodeCursor(cursor, cursorSchema);
+function matchReviewQuery({ cursor, viewerId }: ReviewQuery, secret: string): SQL | undefined {
+  const sortKey = decodeCursor(cursor && decryptCursor(secret, cursor), cursorSchema);
   const isNotBlocked = sql`not exists (select from ${blocks}
     where ${blocks.blockerId} = ${viewerId} and ${blocks.blockedUserId} = ${reviews.userId})`;
   return and(
@@ -44,19 +45,22 @@ function matchReviewQuery({ cursor, viewerId }: ReviewQuery): SQL | undefined {
   );
 }
 
+/** `sequenceNumber` counts all reviews in the country, so it would reveal the day of a review. */
 function buildReviewPage<Row extends { visitMonth: string; sequenceNumber: number }>(
   rows: Row[],
   limit: number,
+  secret: string,
 ): Page<Omit<Row, "sequenceNumber">> {
-  return buildPage(rows, limit, {
+  const { items, nextCursor } = buildPage(rows, limit, {
     getItem: ({ sequenceNumber: _sequenceNumber, ...review }) => review,
     getSortKey: (row) => [row.visitMonth, row.sequenceNumber],
   });
+  return { items, nextCursor: nextCursor && encryptCursor(secret, nextCursor) };
 }
 
 /** Throws a 404 unless the gym is public or the viewer owns it. */
 export async function listGymReviews(
-  { database }: ServerDependencies,
+  { database, config }: ServerDependencies,
   gymId: string,
   query: ReviewQuery,
 ): Promise<Page<Review>> {
@@ -71,15 +75,15 @@ export async function listGymReviews(
     .select({ id: reviews.id, rating: reviews.rating, reply: reviews.reply, ...SHARED_FIELDS })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.userId))
-    .where(and(eq(reviews.gymId, gymId), matchReviewQuery(query)))
+    .where(and(eq(reviews.gymId, gymId), matchReviewQuery(query, config.authCodeSecret)))
     .orderBy(...NEWEST_FIRST)
     .limit(query.limit + 1);
-  return buildReviewPage(rows, query.limit);
+  return buildReviewPage(rows, query.limit, config.authCodeSecret);
 }
 
 /** Throws a 404 unless the coach is public. Reviews at gyms that are not public are left out. */
 export async function listCoachReviews(
-  { database }: ServerDependencies,
+  { database, config }: ServerDependencies,
   coachId: string,
   query: ReviewQuery,
 ): Promise<Page<CoachReview>> {
@@ -99,8 +103,14 @@ export async function listCoachReviews(
     .innerJoin(reviews, eq(reviews.id, coachRatings.reviewId))
     .innerJoin(users, eq(users.id, reviews.userId))
     .innerJoin(gyms, eq(gyms.id, reviews.gymId))
-    .where(and(eq(coachRatings.coachId, coachId), isGymPublic, matchReviewQuery(query)))
+    .where(
+      and(
+        eq(coachRatings.coachId, coachId),
+        isGymPublic,
+        matchReviewQuery(query, config.authCodeSecret),
+      ),
+    )
     .orderBy(...NEWEST_FIRST)
     .limit(query.limit + 1);
-  return buildReviewPage(rows, query.limit);
+  return buildReviewPage(rows, query.limit, config.authCodeSecret);
 }

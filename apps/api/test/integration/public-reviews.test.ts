@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { blocks } from "../../src/db/schema/moderation.js";
+import { encodeCursor } from "../../src/lib/pagination.js";
 import { getAllItems } from "../support/pages.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
@@ -105,12 +106,20 @@ describe.each(["gyms", "coaches"] as const)("the review list of %s", (resource) 
     expect(items.map(({ rating }) => rating)).toEqual([5, 4, 3, 2, 1]);
   });
 
-  it("puts only the month and a small counter in the cursor", async () => {
+  it("gives a cursor from which the sort key cannot be read", async () => {
     const { path } = await createReviewsOn("2027-01-02", "2027-01-03");
 
     const { body } = await client.get(path, { query: { limit: 1 } });
 
-    expect(Buffer.from(body.nextCursor, "base64url").toString()).toMatch(/^\["2027-01",\d{1,3}\]$/);
+    expect(Buffer.from(body.nextCursor, "base64url").toString()).not.toContain("2027-01");
+  });
+
+  it("refuses a cursor that the client built from a sort key", async () => {
+    const { path } = await createReviewsOn("2027-01-02");
+
+    const { body } = await client.get(path, { query: { cursor: encodeCursor(["2027-01", 500]) } });
+
+    expect(body.fieldErrors).toEqual([{ field: "cursor", code: "invalid" }]);
   });
 
   it("leaves out a blocked reviewer for the blocker only", async () => {

@@ -35,7 +35,7 @@ export const reviews = pgTable(
     text: text().notNull(),
     /** The visit's Cairo month as YYYY-MM, which is the only time that the public sees. */
     visitMonth: text().notNull(),
-    /** Orders the reviews of one month, so that public cursors need no timestamp. */
+    /** The order of creation. It approximates the time, so public cursors hold it encrypted. */
     sequenceNumber: bigint({ mode: "number" }).notNull().generatedAlwaysAsIdentity(),
     editedAt: timestamp(WITH_TIME_ZONE),
     reply: text(),
