@@ -1,5 +1,3 @@
-import type { App } from "../../src/lib/app-types.js";
-
 type QueryValue = string | number | boolean;
 
 export interface RequestOptions {
@@ -23,8 +21,15 @@ export function buildUrl(path: string, query: RequestOptions["query"] = {}): str
   return searchParams.size > 0 ? `${path}?${searchParams}` : path;
 }
 
-/** Sends requests through the whole app, without a socket. */
-export function createHttpClient(app: App) {
+/** A Hono app, which needs no socket, or a wrapper of `fetch`. */
+interface RequestTarget {
+  request(path: string, options: RequestInit, bindings: object): Response | Promise<Response>;
+}
+
+export type HttpClient = ReturnType<typeof createHttpClient>;
+export type HttpResponse = Awaited<ReturnType<HttpClient["sendRequest"]>>;
+
+export function createHttpClient(target: RequestTarget) {
   async function sendRequest(method: string, path: string, options: RequestOptions = {}) {
     const { token, query, body, rawBody, remoteAddress = "127.0.0.1" } = options;
     const headers = {
@@ -32,7 +37,7 @@ export function createHttpClient(app: App) {
       ...(body !== undefined && { "Content-Type": "application/json" }),
       ...options.headers,
     };
-    const response = await app.request(
+    const response = await target.request(
       buildUrl(path, query),
       { method, headers, body: rawBody ?? JSON.stringify(body) },
       { incoming: { socket: { remoteAddress } } },

@@ -1,7 +1,6 @@
-import { once } from "node:events";
 import { createServer, type IncomingMessage, type RequestListener } from "node:http";
-import type { AddressInfo } from "node:net";
 import { onTestFinished } from "vitest";
+import { listenOnLoopback } from "./listen-on-loopback.js";
 
 /** Serves `listener` on a free loopback port until the current test ends. */
 export async function startMockHttpServer(listener: RequestListener) {
@@ -10,7 +9,7 @@ export async function startMockHttpServer(listener: RequestListener) {
     requests.push(request);
     listener(request, response);
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
+  const port = await listenOnLoopback(server);
   onTestFinished(() => server.close().closeAllConnections());
-  return { baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, requests };
+  return { baseUrl: `http://127.0.0.1:${port}`, requests };
 }

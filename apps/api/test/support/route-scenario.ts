@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { signVisitCode } from "../../src/domain/visit-code.js";
+import type { createBuilders } from "./builders.js";
 import type { TestApp } from "./test-app.js";
 
 export const RAMADAN_DATES = { startDate: "2027-02-08", endDate: "2027-03-08" };
@@ -11,9 +12,11 @@ export const PHOTO_UPLOAD = {
     .toBuffer(),
 };
 
+export type ScenarioTarget = Pick<TestApp, "client"> & ReturnType<typeof createBuilders>;
+
 export type RouteScenario = Awaited<ReturnType<typeof createRouteScenario>>;
 
-async function createListingResources(testApp: TestApp, ownerId: string) {
+async function createListingResources(testApp: ScenarioTarget, ownerId: string) {
   const { id: gymId } = await testApp.createGym({
     ownerId,
     ramadanStartDate: RAMADAN_DATES.startDate,
@@ -37,7 +40,7 @@ async function createListingResources(testApp: TestApp, ownerId: string) {
   };
 }
 
-async function createCoachResources(testApp: TestApp, userId: string) {
+async function createCoachResources(testApp: ScenarioTarget, userId: string) {
   const { id: coachedGymId } = await testApp.createGym();
   const { id: invitedGymId } = await testApp.createGym();
   const { id: coachId } = await testApp.createCoach({ userId, gymId: coachedGymId });
@@ -47,7 +50,7 @@ async function createCoachResources(testApp: TestApp, userId: string) {
   return { coachedGymId, invitedGymId, coachRatingId };
 }
 
-async function createMemberResources(testApp: TestApp, userId: string) {
+async function createMemberResources(testApp: ScenarioTarget, userId: string) {
   const visitedGym = await testApp.createGym();
   const reviewedGym = await testApp.createGym();
   const { lat, lng } = visitedGym;
@@ -59,7 +62,7 @@ async function createMemberResources(testApp: TestApp, userId: string) {
   };
 }
 
-async function createModerationResources(testApp: TestApp, token: string, reviewId: string) {
+async function createModerationResources(testApp: ScenarioTarget, token: string, reviewId: string) {
   const { client } = testApp;
   const moderator = await testApp.createUser({ role: "moderator" });
   await client.post("/me/blocks", { token, body: { reviewId } });
@@ -73,7 +76,7 @@ async function createModerationResources(testApp: TestApp, token: string, review
 }
 
 /** A `user` who owns one resource of every kind, so that each route has a valid request. */
-export async function createRouteScenario(testApp: TestApp) {
+export async function createRouteScenario(testApp: ScenarioTarget) {
   const user = await testApp.createUser();
   const listingResources = await createListingResources(testApp, user.id);
   return {

@@ -9,7 +9,7 @@ interface RouteRequest extends RequestOptions {
 }
 
 /** Maps a method and an OpenAPI path to a request that succeeds for the authorized caller. */
-type RouteTable = Record<string, (scenario: RouteScenario) => RouteRequest>;
+export type RouteTable = Record<string, (scenario: RouteScenario) => RouteRequest>;
 
 const DELETION = { confirmation: "DELETE" };
 const REPLY = { text: "Thank you." };

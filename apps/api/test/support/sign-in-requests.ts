@@ -1,8 +1,13 @@
-import type { TestApp } from "./test-app.js";
+import type { HttpClient } from "./http-client.js";
 
 export const EMAIL = "mona@example.com";
 
-export function createSignInRequests({ client, mailer }: Pick<TestApp, "client" | "mailer">) {
+export interface SignInTarget {
+  client: HttpClient;
+  mailer: { sentMessages: { text: string }[] };
+}
+
+export function createSignInRequests({ client, mailer }: SignInTarget) {
   function requestCode(body: object = {}) {
     return client.post("/auth/request-code", { body: { email: EMAIL, locale: "en", ...body } });
   }
