@@ -1,13 +1,14 @@
+import type { Locale } from "./enums.js";
 import governorates from "./governorates.json" with { type: "json" };
 
-export interface District {
+interface District {
   /** Unique across Egypt, so a district id alone identifies its governorate. */
   id: string;
   nameEn: string;
   nameAr: string;
 }
 
-export interface Governorate {
+interface Governorate {
   id: string;
   nameEn: string;
   nameAr: string;
@@ -23,12 +24,24 @@ export interface Governorate {
  */
 export const GOVERNORATES: readonly Governorate[] = governorates;
 
-/** Resolves a gym's two ids. Returns undefined when the district is not in the governorate. */
-export function findArea(ids: {
+interface AreaIds {
   governorate: string;
   district: string;
-}): { governorate: Governorate; district: District } | undefined {
+}
+
+/** Resolves a gym's two ids. Returns undefined when the district is not in the governorate. */
+export function findArea(
+  ids: AreaIds,
+): { governorate: Governorate; district: District } | undefined {
   const governorate = GOVERNORATES.find(({ id }) => id === ids.governorate);
   const district = governorate?.districts.find(({ id }) => id === ids.district);
   return governorate && district && { governorate, district };
+}
+
+/** The district's name, unless it is "Other", and the governorate's. */
+export function getAreaNames(ids: AreaIds, locale: Locale): string[] {
+  const area = findArea(ids);
+  return (area ? [area.district, area.governorate] : [])
+    .filter(({ id }) => id !== `${ids.governorate}-other`)
+    .map(({ nameAr, nameEn }) => (locale === "ar" ? nameAr : nameEn));
 }

@@ -11,6 +11,10 @@ export function getPhotoKeys(photoId: string): { full: string; thumbnail: string
   };
 }
 
+export function getPhotoIdFromKey(key: string): string {
+  return key.replace(PHOTO_KEY_SUFFIXES.thumbnail, "").replace(PHOTO_KEY_SUFFIXES.full, "");
+}
+
 export function buildPhoto(publicBaseUrl: string, photoId: string): Photo {
   const urlPrefix = `${publicBaseUrl}${PHOTO_PATH}/`;
   const keys = getPhotoKeys(photoId);

@@ -2,7 +2,7 @@ import type { Locale } from "../domain/enums.js";
 import type { EmailContent } from "./email-layout.js";
 
 /** A stranger chooses `coachName`, so it appears only as a quote and never in the subject. */
-export function buildCoachInvitationContent({
+export function buildCoachInvitationEmail({
   gymName,
   coachName,
 }: {

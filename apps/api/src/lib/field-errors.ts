@@ -1,6 +1,9 @@
 import type { z } from "zod";
 import type { FieldError } from "../schemas/error.schema.js";
 
+/** A 64 KB list of empty objects would otherwise get a response of megabytes. */
+const MAX_FIELD_ERROR_COUNT = 100;
+
 function getValueAtPath(input: unknown, path: readonly PropertyKey[]): unknown {
   return path.reduce<unknown>(
     (value, key) => (value instanceof Object ? Reflect.get(value, key) : undefined),
@@ -41,5 +44,5 @@ export function getFieldErrors(error: z.ZodError, input: unknown): FieldError[] 
     if (errorsByField.has(field)) continue;
     errorsByField.set(field, { field, ...describeIssue(issue, getValueAtPath(input, path)) });
   }
-  return [...errorsByField.values()];
+  return [...errorsByField.values()].slice(0, MAX_FIELD_ERROR_COUNT);
 }

@@ -13,7 +13,9 @@ function convertToApiError(error: Error): ApiError {
   if (error instanceof HTTPException && error.status === 415) {
     return new ApiError(415, "unsupported_media_type", "The Content-Type is not supported here.");
   }
-  if (error instanceof HTTPException && error.status < 500) {
+  // Every outgoing connection wraps its errors, so a bare reset is the client's, within its body.
+  const isBodyIncomplete = "code" in error && error.code === "ECONNRESET";
+  if (isBodyIncomplete || (error instanceof HTTPException && error.status < 500)) {
     return new ApiError(400, "malformed_request", "The request could not be parsed.");
   }
   if (CONFLICT_SQLSTATES.includes(getPostgresError(error)?.code ?? "")) {

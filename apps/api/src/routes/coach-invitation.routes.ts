@@ -14,8 +14,7 @@ import {
 } from "../lib/openapi.js";
 import { AUTHENTICATED } from "../middlewares/authentication.js";
 import { claimableCoachPageSchema, coachClaimInputSchema } from "../schemas/coach-link.schema.js";
-import { gymIdParamsSchema } from "../schemas/coach-profile.schema.js";
-import { idParamsSchema } from "../schemas/common.schema.js";
+import { gymIdParamsSchema, idParamsSchema } from "../schemas/common.schema.js";
 import { COACH_PROFILE_RESPONSES } from "./coach-profile.routes.js";
 
 export const listClaimableCoachesRoute = createRoute({

@@ -12,12 +12,8 @@ import {
   describeJsonResponse,
 } from "../lib/openapi.js";
 import { AUTHENTICATED } from "../middlewares/authentication.js";
-import { pageQuerySchema } from "../schemas/common.schema.js";
-import {
-  savedGymIdsSchema,
-  savedGymPageSchema,
-  savedGymParamsSchema,
-} from "../schemas/saved-gym.schema.js";
+import { gymIdParamsSchema, pageQuerySchema } from "../schemas/common.schema.js";
+import { savedGymIdsSchema, savedGymPageSchema } from "../schemas/saved-gym.schema.js";
 
 export const listSavedGymsRoute = createRoute({
   method: "get",
@@ -50,7 +46,7 @@ export const saveGymRoute = createRoute({
   operationId: "saveGym",
   summary: "Save a gym",
   ...AUTHENTICATED,
-  request: { params: savedGymParamsSchema },
+  request: { params: gymIdParamsSchema },
   responses: {
     204: { description: "The gym is saved, or already was." },
     404: describeErrorResponse("No public gym has this id."),
@@ -64,7 +60,7 @@ export const unsaveGymRoute = createRoute({
   operationId: "unsaveGym",
   summary: "Remove a gym from the saved gyms",
   ...AUTHENTICATED,
-  request: { params: savedGymParamsSchema },
+  request: { params: gymIdParamsSchema },
   responses: {
     204: { description: "The gym is not saved, whether or not it was." },
     ...COMMON_ERROR_RESPONSES,

@@ -4,16 +4,18 @@ import { cleanText } from "../domain/text.js";
 import { localeSchema } from "./common.schema.js";
 import { userSchema } from "./user.schema.js";
 
-/** The longest address that SMTP carries. */
+// The limits of SMTP, for a whole address and for its part before the "@".
 const MAX_EMAIL_LENGTH = 254;
+const MAX_LOCAL_PART_LENGTH = 64;
 
 export const emailSchema = z
   .string()
   .overwrite((email) => normalizeDigits(cleanText(email)).toLowerCase())
   .max(MAX_EMAIL_LENGTH, { abort: true })
-  .check(z.email());
+  .check(z.email())
+  .refine((email) => email.indexOf("@") <= MAX_LOCAL_PART_LENGTH);
 
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string()
   .overwrite((code) => normalizeDigits(cleanText(code)).replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/)

@@ -9,7 +9,7 @@ import {
 } from "./common.schema.js";
 import { classSessionSchema, priceUnitSchema, timetableKindSchema } from "./gym.schema.js";
 import { integerInput } from "./number.schema.js";
-import { publicText } from "./text.schema.js";
+import { publicLine } from "./text.schema.js";
 
 const dayOfWeekSchema = integerInput(NUMBER_RANGES.dayOfWeek);
 
@@ -20,7 +20,7 @@ export const timetableVersionFields = {
 };
 
 const editableFields = {
-  title: publicText(TEXT_LENGTHS.classTitle),
+  title: publicLine(TEXT_LENGTHS.classTitle),
   sport: sportSchema,
   level: levelSchema,
   startMin: integerInput(NUMBER_RANGES.startMin),

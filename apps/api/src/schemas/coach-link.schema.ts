@@ -2,7 +2,7 @@ import { z } from "@hono/zod-openapi";
 import { GYM_COACH_STATUSES } from "../domain/enums.js";
 import { createPageSchema, idSchema } from "./common.schema.js";
 
-const classCountSchema = z.int().openapi({ description: "At this gym, in both timetables." });
+const classCountSchema = z.int().openapi({ description: "In this gym's regular timetable." });
 
 const claimableCoachSchema = z
   .object({ id: idSchema, name: z.string(), classCount: classCountSchema, ratingCount: z.int() })

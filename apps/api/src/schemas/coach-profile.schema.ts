@@ -1,18 +1,16 @@
 import { z } from "@hono/zod-openapi";
 import { NUMBER_RANGES, TEXT_LENGTHS } from "../domain/limits.js";
 import { coachLinkSchema } from "./coach-link.schema.js";
-import { idSchema, sportSchema } from "./common.schema.js";
+import { sportSchema } from "./common.schema.js";
 import { gymSummarySchema } from "./gym.schema.js";
 import { integerInput } from "./number.schema.js";
 import { coachSchema } from "./public-coach.schema.js";
-import { publicText } from "./text.schema.js";
+import { publicLine, publicText } from "./text.schema.js";
 import { whatsappNumberSchema } from "./whatsapp-number.schema.js";
-
-export const gymIdParamsSchema = z.object({ gymId: idSchema });
 
 export const coachProfileInputSchema = z
   .object({
-    name: publicText(TEXT_LENGTHS.coachName),
+    name: publicLine(TEXT_LENGTHS.coachName),
     bio: publicText(TEXT_LENGTHS.coachBio).default(""),
     experienceYears: integerInput(NUMBER_RANGES.experienceYears),
     sports: z.array(sportSchema).min(1),

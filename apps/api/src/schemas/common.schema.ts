@@ -5,6 +5,7 @@ import { integerInput } from "./number.schema.js";
 /** Lower-cased as PostgreSQL prints it, so that ids also compare equal in JavaScript. */
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+export const gymIdParamsSchema = z.object({ gymId: idSchema });
 
 /** YYYY-MM-DD in the years 2000 to 2999. ISO 8601 allows a year 0, which PostgreSQL rejects. */
 export const dateSchema = z.iso.date().refine((date) => date.startsWith("2"));

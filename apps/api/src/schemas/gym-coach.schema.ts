@@ -3,12 +3,12 @@ import { TEXT_LENGTHS } from "../domain/limits.js";
 import { coachLinkSchema } from "./coach-link.schema.js";
 import { createPageSchema, idSchema, sportSchema } from "./common.schema.js";
 import { coachSummarySchema } from "./gym.schema.js";
-import { publicText } from "./text.schema.js";
+import { publicLine } from "./text.schema.js";
 
 export const gymCoachParamsSchema = z.object({ id: idSchema, coachId: idSchema });
 
 export const coachNameInputSchema = z
-  .object({ name: publicText(TEXT_LENGTHS.coachName) })
+  .object({ name: publicLine(TEXT_LENGTHS.coachName) })
   .openapi("CoachNameInput");
 
 export const gymCoachSchema = z

@@ -64,7 +64,7 @@ export const gymSchema = z
       .openapi({ description: "Review counts by rating, 1 star first." }),
     classSessions: z
       .array(classSessionSchema)
-      .openapi({ description: "Both timetables, by day and start time." }),
+      .openapi({ description: "Both timetables, by day, start time, level and title." }),
     coaches: z.array(coachSummarySchema),
     ramadanStartDate: dateSchema.nullable(),
     ramadanEndDate: dateSchema.nullable(),

@@ -6,7 +6,7 @@ import { createPageSchema, sportSchema } from "./common.schema.js";
 import { districtIdSchema, governorateIdSchema } from "./governorate.schema.js";
 import { gymSchema } from "./gym.schema.js";
 import { decimalInput } from "./number.schema.js";
-import { publicText } from "./text.schema.js";
+import { publicLine, publicText } from "./text.schema.js";
 import { whatsappNumberSchema } from "./whatsapp-number.schema.js";
 
 const gymStatusSchema = z.enum(GYM_STATUSES).openapi("GymStatus");
@@ -36,12 +36,12 @@ export const listingPageSchema = createPageSchema(listingSchema).openapi("Listin
 
 const optionalGymFieldsSchema = z
   .object({
-    name: publicText(TEXT_LENGTHS.gymName),
+    name: publicLine(TEXT_LENGTHS.gymName),
     description: publicText(TEXT_LENGTHS.gymDescription),
     sports: z.array(sportSchema).overwrite((sports) => [...new Set(sports)]),
     governorate: governorateIdSchema,
     district: districtIdSchema,
-    address: publicText(TEXT_LENGTHS.gymAddress),
+    address: publicLine(TEXT_LENGTHS.gymAddress),
     lat: decimalInput(NUMBER_RANGES.lat),
     lng: decimalInput(NUMBER_RANGES.lng),
     whatsapp: whatsappNumberSchema.nullable(),

@@ -7,18 +7,26 @@ import { cleanText } from "../domain/text.js";
 const UNPRINTABLE_CHARACTER = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
 /** Text that a user types. It is cleaned before its length is checked. */
-export function plainText({ min, max }: Bounds): z.ZodString {
+export function plainText(
+  { min, max }: Bounds,
+  normalizeText: (text: string) => string = cleanText,
+): z.ZodString {
   return z
     .string()
-    .overwrite(cleanText)
+    .overwrite(normalizeText)
     .min(min)
     .max(max, { abort: true })
     .refine((text) => !UNPRINTABLE_CHARACTER.test(text));
 }
 
 /** Text that other users read: `plainText` without slurs. */
-export function publicText(bounds: Bounds): z.ZodString {
-  return plainText(bounds).refine((text) => !containsSlur(text), {
+export function publicText(bounds: Bounds, normalizeText?: (text: string) => string): z.ZodString {
+  return plainText(bounds, normalizeText).refine((text) => !containsSlur(text), {
     params: { code: "offensive_text" },
   });
+}
+
+/** A one-line field: `publicText` in which line breaks and repeated spaces become one space. */
+export function publicLine(bounds: Bounds): z.ZodString {
+  return publicText(bounds, (text) => cleanText(text).replace(/\s+/g, " "));
 }

@@ -1,7 +1,7 @@
 import { z } from "@hono/zod-openapi";
 import { TEXT_LENGTHS } from "../domain/limits.js";
 import { idSchema, localeSchema } from "./common.schema.js";
-import { publicText } from "./text.schema.js";
+import { publicLine } from "./text.schema.js";
 
 export const userSchema = z
   .object({
@@ -16,9 +16,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const userUpdateSchema = z
   .object({
-    displayName: publicText(TEXT_LENGTHS.displayName)
-      .overwrite((displayName) => displayName.replace(/\s+/g, " "))
-      .optional(),
+    displayName: publicLine(TEXT_LENGTHS.displayName).optional(),
     locale: localeSchema.optional(),
   })
   .refine((update) => Object.keys(update).length > 0, { params: { code: "required" } })

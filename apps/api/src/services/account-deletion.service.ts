@@ -2,27 +2,14 @@ import { eq, inArray, or } from "drizzle-orm";
 import { runTransaction, type Transaction } from "../db/database.js";
 import { signInCodes } from "../db/schema/auth.js";
 import { type CoachRow, coaches } from "../db/schema/coaches.js";
-import { type GymRow, gymPhotos, gyms } from "../db/schema/gyms.js";
+import { gymPhotos } from "../db/schema/gyms.js";
 import { coachRatings, reviews } from "../db/schema/reviews.js";
 import { users } from "../db/schema/users.js";
 import type { ServerDependencies } from "../dependencies.js";
+import { lockUserGyms } from "./gym-lock.service.js";
 import { deletePhotoFiles } from "./photo-file.service.js";
 import { deleteRateLimits } from "./rate-limit.service.js";
 import { recomputeRatings } from "./rating.service.js";
-
-/** Locks the gyms that the user owns or reviewed. */
-function lockAffectedGyms(transaction: Transaction, userId: string): Promise<GymRow[]> {
-  const reviewedGymIds = transaction
-    .select({ gymId: reviews.gymId })
-    .from(reviews)
-    .where(eq(reviews.userId, userId));
-  return transaction
-    .select()
-    .from(gyms)
-    .where(or(eq(gyms.ownerId, userId), inArray(gyms.id, reviewedGymIds)))
-    .orderBy(gyms.id)
-    .for("update");
-}
 
 /** Locks the coaches that are deleted with the account or lose a rating. */
 function lockAffectedCoaches(
@@ -54,7 +41,7 @@ async function deleteAccountRows(
 ): Promise<(string | null)[]> {
   const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for("update");
   if (!user) return [];
-  const affectedGyms = await lockAffectedGyms(transaction, userId);
+  const affectedGyms = await lockUserGyms(transaction, userId);
   const ownedGymIds = affectedGyms.filter((gym) => gym.ownerId === userId).map(({ id }) => id);
   const affectedCoaches = await lockAffectedCoaches(transaction, userId, ownedGymIds);
 

@@ -10,11 +10,11 @@ import type {
 } from "../schemas/class-session-input.schema.js";
 import type { ClassSession } from "../schemas/gym.schema.js";
 import { assertSportAndCoachAtGym, assertValidSlot } from "./class-session-rules.service.js";
+import type { GymAccess } from "./gym-ownership.service.js";
 import {
   assertHasRamadanTimetable,
   assertUnchangedSince,
   changeTimetable,
-  type GymAccess,
   getTimetable,
 } from "./timetable.service.js";
 

@@ -1,4 +1,5 @@
-import { and, eq } from "drizzle-orm";
+import { and } from "drizzle-orm";
+import { isLinkActive, matchCoachLink } from "../db/coach-links.js";
 import type { Transaction } from "../db/database.js";
 import { gymCoaches } from "../db/schema/coaches.js";
 import type { GymRow } from "../db/schema/gyms.js";
@@ -54,11 +55,7 @@ export async function assertSportAndCoachAtGym(
   if (!coachId) return;
   const linkCount = await transaction.$count(
     gymCoaches,
-    and(
-      eq(gymCoaches.gymId, gym.id),
-      eq(gymCoaches.coachId, coachId),
-      eq(gymCoaches.status, "active"),
-    ),
+    and(matchCoachLink({ gymId: gym.id, coachId }), isLinkActive),
   );
   if (linkCount === 0) throw createValidationError({ field: "coachId", code: "coach_not_at_gym" });
 }

@@ -7,8 +7,7 @@ import { type DateRange, findDateRangeError } from "../domain/date-range.js";
 import { ApiError, createNotFoundError, createValidationError } from "../lib/api-error.js";
 import type { ClosureInput } from "../schemas/closure.schema.js";
 import type { GymClosure } from "../schemas/gym.schema.js";
-import { lockOwnedGym } from "./gym-ownership.service.js";
-import type { GymAccess } from "./timetable.service.js";
+import { type GymAccess, lockOwnedGym } from "./gym-ownership.service.js";
 
 const MAX_CLOSURES_PER_GYM = 20;
 /** A gym that closes for longer hides its listing instead. */

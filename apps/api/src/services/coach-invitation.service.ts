@@ -4,7 +4,7 @@ import { getOnlyRow, runTransaction, type Transaction } from "../db/database.js"
 import { CLAIMABLE_COACH_FIELDS } from "../db/json/coach-link-json.js";
 import { buildJsonObject } from "../db/json/json-builders.js";
 import { coaches, gymCoaches } from "../db/schema/coaches.js";
-import { type GymRow, gyms } from "../db/schema/gyms.js";
+import { gyms } from "../db/schema/gyms.js";
 import { isGymPublic } from "../db/visibility.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
@@ -13,27 +13,16 @@ import type { ClaimableCoach } from "../schemas/coach-link.schema.js";
 import type { CoachProfile } from "../schemas/coach-profile.schema.js";
 import { activateCoachLink, cancelInvitation } from "./coach-link.service.js";
 import { getCoachProfile, lockOwnCoach } from "./coach-profile.service.js";
+import { lockGym } from "./gym-lock.service.js";
+import type { GymAccess } from "./gym-ownership.service.js";
 import { notifyOwnerOfInvitation } from "./invitation-notification.service.js";
 
 const MAX_INVITATIONS_PER_COACH = 10;
 const MAX_INVITATIONS_PER_GYM = 50;
 
-/** A gym, and the user who acts on it as a coach. */
-interface CoachRequest {
-  gymId: string;
-  userId: string;
-}
-
 /** An owner can join their own gym before it is published. */
-function matchJoinableGym({ gymId, userId }: CoachRequest): SQL | undefined {
+function matchJoinableGym({ gymId, userId }: GymAccess): SQL | undefined {
   return and(eq(gyms.id, gymId), or(isGymPublic, eq(gyms.ownerId, userId)));
-}
-
-/** Takes the same lock as the owner's writes, so that the two sides of a link never interleave. */
-async function lockGym(transaction: Transaction, condition: SQL | undefined): Promise<GymRow> {
-  const [gym] = await transaction.select().from(gyms).where(condition).for("no key update");
-  if (!gym) throw createNotFoundError("gym");
-  return gym;
 }
 
 async function assertClaimable(
@@ -69,7 +58,7 @@ async function assertWithinInvitationLimits(
 /** Lists the coaches whom the gym added by name, for "This is me". */
 export async function listClaimableCoaches(
   { database }: ServerDependencies,
-  request: CoachRequest,
+  request: GymAccess,
 ): Promise<Page<ClaimableCoach>> {
   const gymCount = await database.$count(gyms, matchJoinableGym(request));
   if (gymCount === 0) throw createNotFoundError("gym");
@@ -87,7 +76,7 @@ export async function listClaimableCoaches(
  */
 export async function sendInvitation(
   dependencies: ServerDependencies,
-  { claimedCoachId, ...request }: CoachRequest & { claimedCoachId: string | null },
+  { claimedCoachId, ...request }: GymAccess & { claimedCoachId: string | null },
 ): Promise<CoachProfile> {
   const { database, clock } = dependencies;
   const { gymId, userId } = request;
@@ -122,7 +111,7 @@ export async function sendInvitation(
 /** Runs `change` on the user's link to the gym, and returns the profile after it. */
 async function changeOwnLink(
   dependencies: ServerDependencies,
-  { gymId, userId }: CoachRequest,
+  { gymId, userId }: GymAccess,
   change: (transaction: Transaction, link: CoachLinkKey) => Promise<unknown>,
 ): Promise<CoachProfile> {
   await runTransaction(dependencies.database, async (transaction) => {
@@ -136,14 +125,14 @@ async function changeOwnLink(
 /** Refuses an invitation that was accepted meanwhile, so that it never clears a timetable. */
 export function withdrawInvitation(
   dependencies: ServerDependencies,
-  request: CoachRequest,
+  request: GymAccess,
 ): Promise<CoachProfile> {
   return changeOwnLink(dependencies, request, cancelInvitation);
 }
 
 export function leaveGym(
   dependencies: ServerDependencies,
-  request: CoachRequest,
+  request: GymAccess,
 ): Promise<CoachProfile> {
   return changeOwnLink(dependencies, request, (transaction, link) =>
     transaction.delete(gymCoaches).where(matchCoachLink(link)),

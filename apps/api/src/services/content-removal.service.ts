@@ -4,6 +4,7 @@ import { coaches } from "../db/schema/coaches.js";
 import { gymPhotos } from "../db/schema/gyms.js";
 import { coachRatings, reviews } from "../db/schema/reviews.js";
 import type { ReportTargetType } from "../domain/enums.js";
+import { lockCoachGyms } from "./gym-lock.service.js";
 import {
   type ModerationScope,
   recordAction,
@@ -31,6 +32,7 @@ async function deleteContent(
       await transaction.update(coaches).set({ photoId: null }).where(eq(coaches.photoId, targetId));
       return targetId;
     case "coach": {
+      await lockCoachGyms(transaction, targetId);
       const [coach] = await transaction.delete(coaches).where(eq(coaches.id, targetId)).returning();
       return coach?.photoId ?? null;
     }

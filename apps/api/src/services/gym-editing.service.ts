@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { and, count, eq, notInArray } from "drizzle-orm";
 import { getOnlyRow, runTransaction, type Transaction } from "../db/database.js";
 import { type GymRow, gyms } from "../db/schema/gyms.js";
@@ -57,18 +58,24 @@ async function assertSportsCoverClasses(
 }
 
 async function assertBelowGymLimit(transaction: Transaction, userId: string): Promise<void> {
-  // The lock makes concurrent requests of one owner count one after another.
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for("no key update");
   if ((await transaction.$count(gyms, eq(gyms.ownerId, userId))) < MAX_GYMS_PER_OWNER) return;
   const message = `An account can list at most ${MAX_GYMS_PER_OWNER} gyms.`;
   throw new ApiError(422, "gym_limit_reached", message, { params: { max: MAX_GYMS_PER_OWNER } });
 }
 
-/** Creates a draft. */
+async function findIdenticalDraft(
+  transaction: Transaction,
+  userId: string,
+  input: GymInput,
+): Promise<GymRow | undefined> {
+  const drafts = await transaction
+    .select()
+    .from(gyms)
+    .where(and(eq(gyms.ownerId, userId), eq(gyms.status, "draft")));
+  return drafts.find((draft) => isDeepStrictEqual(draft, { ...draft, ...input }));
+}
+
+/** Creates a draft. A request that is repeated after a lost response returns the same draft. */
 export async function createGym(
   dependencies: ServerDependencies,
   userId: string,
@@ -77,7 +84,11 @@ export async function createGym(
   assertDistrictInGovernorate(input);
   assertCoordinatesPaired(input);
   const now = dependencies.clock.getCurrentTime();
-  const rows = await runTransaction(dependencies.database, async (transaction) => {
+  const { id } = await runTransaction(dependencies.database, async (transaction) => {
+    // The lock makes concurrent requests of one owner run one after another.
+    await transaction.select().from(users).where(eq(users.id, userId)).for("no key update");
+    const identicalDraft = await findIdenticalDraft(transaction, userId, input);
+    if (identicalDraft) return identicalDraft;
     await assertBelowGymLimit(transaction, userId);
     return transaction
       .insert(gyms)
@@ -90,9 +101,10 @@ export async function createGym(
         timetableConfirmedAt: now,
         createdAt: now,
       })
-      .returning({ id: gyms.id });
+      .returning()
+      .then(getOnlyRow);
   });
-  return getListing(dependencies, getOnlyRow(rows).id, userId);
+  return getListing(dependencies, id, userId);
 }
 
 export async function updateGym(

@@ -2,6 +2,13 @@ import { eq } from "drizzle-orm";
 import type { Queryable, Transaction } from "../db/database.js";
 import { type GymRow, gyms } from "../db/schema/gyms.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
+import { lockGym } from "./gym-lock.service.js";
+
+/** A gym, and the user who acts on it. */
+export interface GymAccess {
+  gymId: string;
+  userId: string;
+}
 
 function assertOwner(gym: GymRow | undefined, userId: string): asserts gym is GymRow {
   if (!gym) throw createNotFoundError("gym");
@@ -30,11 +37,7 @@ export async function lockOwnedGym(
   gymId: string,
   userId: string,
 ): Promise<GymRow> {
-  const [gym] = await transaction
-    .select()
-    .from(gyms)
-    .where(eq(gyms.id, gymId))
-    .for("no key update");
+  const gym = await lockGym(transaction, eq(gyms.id, gymId));
   assertOwner(gym, userId);
   return gym;
 }

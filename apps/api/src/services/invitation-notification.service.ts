@@ -1,21 +1,20 @@
+import { secondsInDay, secondsInWeek } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { getOnlyRow } from "../db/database.js";
 import type { CoachRow } from "../db/schema/coaches.js";
 import type { GymRow } from "../db/schema/gyms.js";
 import { users } from "../db/schema/users.js";
 import type { ServerDependencies } from "../dependencies.js";
-import { buildCoachInvitationContent } from "../emails/coach-invitation-email.js";
+import { buildCoachInvitationEmail } from "../emails/coach-invitation-email.js";
 import { ApiError } from "../lib/api-error.js";
 import { sendNotification } from "./notification.service.js";
 import { consumeRateLimit, type RateLimitPolicy } from "./rate-limit.service.js";
-
-const SECONDS_PER_DAY = 86_400;
 
 /** Stops several accounts from flooding one owner together. */
 const RECIPIENT_LIMIT: RateLimitPolicy = {
   name: "invitation-email-recipient",
   maxRequestCount: 5,
-  windowSeconds: SECONDS_PER_DAY,
+  windowSeconds: secondsInDay,
 };
 
 /** Withdrawing an invitation and sending it again causes no second email. */
@@ -23,7 +22,7 @@ function getSenderLimit(gymId: string): RateLimitPolicy {
   return {
     name: `invitation-email-${gymId}`,
     maxRequestCount: 1,
-    windowSeconds: 7 * SECONDS_PER_DAY,
+    windowSeconds: secondsInWeek,
   };
 }
 
@@ -37,7 +36,7 @@ export async function notifyOwnerOfInvitation(
     await consumeRateLimit(dependencies, getSenderLimit(gym.id), userId);
     await consumeRateLimit(dependencies, RECIPIENT_LIMIT, gym.ownerId);
     const owner = getOnlyRow(await database.select().from(users).where(eq(users.id, gym.ownerId)));
-    const content = buildCoachInvitationContent({ gymName: gym.name, coachName: coach.name });
+    const content = buildCoachInvitationEmail({ gymName: gym.name, coachName: coach.name });
     sendNotification(dependencies, owner, content);
   } catch (error) {
     const isRateLimited = error instanceof ApiError && error.code === "rate_limited";

@@ -12,7 +12,8 @@ import { getGymJsonValues } from "./gym.service.js";
 
 type StoredListing = Omit<Listing, "missingRequirements" | "isTimetableConfirmationDue">;
 
-async function selectListings(
+/** Returns the gyms of `ownerId` that meet `condition`, newest first. */
+export async function getListings(
   dependencies: ServerDependencies,
   ownerId: string,
   condition?: SQL,
@@ -40,18 +41,13 @@ async function selectListings(
   }));
 }
 
-/** Returns every gym of `userId`, newest first. */
-export function getListings(dependencies: ServerDependencies, userId: string): Promise<Listing[]> {
-  return selectListings(dependencies, userId);
-}
-
 /** Throws a 404 unless `userId` owns the gym. */
 export async function getListing(
   dependencies: ServerDependencies,
   gymId: string,
   userId: string,
 ): Promise<Listing> {
-  const [listing] = await selectListings(dependencies, userId, eq(gyms.id, gymId));
+  const [listing] = await getListings(dependencies, userId, eq(gyms.id, gymId));
   if (!listing) throw createNotFoundError("gym");
   return listing;
 }

@@ -1,10 +1,15 @@
 import { randomUUID } from "node:crypto";
+import { eq, sql } from "drizzle-orm";
 import { runTransaction, type Transaction } from "../db/database.js";
 import { isDatabaseUnavailable } from "../db/database-errors.js";
+import { definePreparedStatement } from "../db/prepared-statement.js";
+import { coaches } from "../db/schema/coaches.js";
+import { gymPhotos } from "../db/schema/gyms.js";
 import type { ServerDependencies } from "../dependencies.js";
-import { getPhotoKeys } from "../domain/photo-keys.js";
+import { getPhotoIdFromKey, getPhotoKeys } from "../domain/photo-keys.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
 import { processPhoto } from "../lib/photo-processing.js";
+import { idSchema } from "../schemas/common.schema.js";
 
 /** Converts a failure of `operation` to a 503. */
 async function awaitStorage<Result>(
@@ -61,10 +66,27 @@ export async function storePhoto<Result>(
   }
 }
 
+const getPhotoRowStatement = definePreparedStatement((database) => {
+  const photoId = sql.placeholder("photoId");
+  return database
+    .select({ id: coaches.photoId })
+    .from(coaches)
+    .where(eq(coaches.photoId, photoId))
+    .unionAll(
+      database.select({ id: gymPhotos.id }).from(gymPhotos).where(eq(gymPhotos.id, photoId)),
+    );
+});
+
+/** A crash or a storage failure can leave a deleted photo's files, so the row must exist too. */
 export async function getPhotoFile(
   dependencies: ServerDependencies,
   key: string,
 ): Promise<Uint8Array> {
+  const { data: photoId } = idSchema.safeParse(getPhotoIdFromKey(key));
+  const rows = photoId
+    ? await getPhotoRowStatement(dependencies.database).execute({ photoId })
+    : [];
+  if (rows.length === 0) throw createNotFoundError("photo");
   const bytes = await awaitStorage(dependencies, dependencies.photoStorage.getFile(key));
   if (!bytes) throw createNotFoundError("photo");
   return bytes;

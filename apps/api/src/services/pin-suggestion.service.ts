@@ -1,7 +1,6 @@
 import type { ServerDependencies } from "../dependencies.js";
 import { normalizeDigits } from "../domain/digits.js";
-import type { Locale } from "../domain/enums.js";
-import { type District, findArea, type Governorate } from "../domain/governorates.js";
+import { findArea, getAreaNames } from "../domain/governorates.js";
 import type { PinSuggestion } from "../schemas/listing.schema.js";
 import { getOwnedGym } from "./gym-ownership.service.js";
 import { consumeRateLimit, type RateLimitPolicy } from "./rate-limit.service.js";
@@ -19,15 +18,9 @@ interface GeocoderQuery {
 }
 
 /** Returns the queries to try, the most precise first. */
-function buildQueries(
-  address: string,
-  { governorate, district }: { governorate: Governorate; district: District },
-  locale: Locale,
-): GeocoderQuery[] {
-  const isDistrictNamed = district.id !== `${governorate.id}-other`;
-  const areaText = (isDistrictNamed ? [district, governorate] : [governorate])
-    .map(({ nameAr, nameEn }) => (locale === "ar" ? nameAr : nameEn))
-    .join(", ");
+function buildQueries(address: string, areaNames: string[]): GeocoderQuery[] {
+  const isDistrictNamed = areaNames.length > 1;
+  const areaText = areaNames.join(", ");
   const queries: GeocoderQuery[] = [];
   if (address) queries.push({ precision: "address", text: `${address}, ${areaText}` });
   if (isDistrictNamed) queries.push({ precision: "district", text: areaText });
@@ -48,7 +41,7 @@ export async function suggestPin(
   const address = normalizeDigits(gym.address);
   // The area's names are written in the script of the address, so that a query has one language.
   const locale = /\p{Script=Arabic}/u.test(address) ? "ar" : "en";
-  for (const { precision, text } of buildQueries(address, area, locale)) {
+  for (const { precision, text } of buildQueries(address, getAreaNames(gym, locale))) {
     const result = await dependencies.geocoder.geocodeAddress(text, locale);
     if (result.status === "found") return { lat: result.lat, lng: result.lng, precision };
     if (result.status === "unavailable") break;

@@ -10,11 +10,11 @@ import { ApiError, createValidationError } from "../lib/api-error.js";
 import type { ClassSession } from "../schemas/gym.schema.js";
 import type { RamadanTimetableInput, TimetableShift } from "../schemas/ramadan-timetable.schema.js";
 import { getClassSessionParams } from "./class-session-rules.service.js";
+import type { GymAccess } from "./gym-ownership.service.js";
 import {
   assertHasRamadanTimetable,
   assertUnchangedSince,
   changeTimetable,
-  type GymAccess,
   getTimetable,
   isInTimetable,
 } from "./timetable.service.js";

@@ -7,7 +7,8 @@ import { users } from "../db/schema/users.js";
 import { visits } from "../db/schema/visits.js";
 import { isGymPublic } from "../db/visibility.js";
 import { getNextReviewTime } from "../domain/review-windows.js";
-import { ApiError, createNotFoundError } from "../lib/api-error.js";
+import { ApiError } from "../lib/api-error.js";
+import { lockGym } from "./gym-lock.service.js";
 
 /** A user and the gym that they visit or review. */
 export interface Reviewer {
@@ -41,12 +42,7 @@ export async function lockVisitedGym(
   { userId, gymId }: Reviewer,
 ): Promise<GymRow> {
   await transaction.select().from(users).where(eq(users.id, userId)).for("no key update");
-  const [gym] = await transaction
-    .select()
-    .from(gyms)
-    .where(and(eq(gyms.id, gymId), isGymPublic))
-    .for("no key update");
-  if (!gym) throw createNotFoundError("gym");
+  const gym = await lockGym(transaction, and(eq(gyms.id, gymId), isGymPublic));
   if (gym.ownerId === userId) {
     throw new ApiError(403, "owner_cannot_review", "Owners cannot review their own gym.");
   }

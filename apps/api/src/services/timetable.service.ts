@@ -7,13 +7,7 @@ import type { ServerDependencies } from "../dependencies.js";
 import type { TimetableKind } from "../domain/enums.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
 import type { ClassSession } from "../schemas/gym.schema.js";
-import { lockOwnedGym } from "./gym-ownership.service.js";
-
-/** A gym, and the user who asks to change it. */
-export interface GymAccess {
-  gymId: string;
-  userId: string;
-}
+import { type GymAccess, lockOwnedGym } from "./gym-ownership.service.js";
 
 export function assertHasRamadanTimetable(gym: GymRow): void {
   if (gym.ramadanStartDate === null) throw createNotFoundError("Ramadan timetable");

@@ -1,8 +1,7 @@
-import { and, desc, eq, inArray, isNotNull, or, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
 import type { Transaction } from "../db/database.js";
 import { authSessions } from "../db/schema/auth.js";
 import { coaches } from "../db/schema/coaches.js";
-import { gyms } from "../db/schema/gyms.js";
 import { moderationActions } from "../db/schema/moderation.js";
 import { reviews } from "../db/schema/reviews.js";
 import { type UserRow, users } from "../db/schema/users.js";
@@ -13,6 +12,7 @@ import { buildPage, type Page } from "../lib/pagination.js";
 import type { PageQuery } from "../schemas/common.schema.js";
 import type { BanInput, BannedUser } from "../schemas/moderation.schema.js";
 import { removeContent } from "./content-removal.service.js";
+import { lockUserGyms } from "./gym-lock.service.js";
 import { applySuspension } from "./gym-suspension.service.js";
 import { type ModerationScope, recordAction, runModeration } from "./moderation-action.service.js";
 import { deletePhotoFiles } from "./photo-file.service.js";
@@ -40,14 +40,7 @@ async function applyBanToContent(
 ): Promise<string | null> {
   const { transaction } = scope;
   const ownReviews = await transaction.select().from(reviews).where(eq(reviews.userId, userId));
-  const reviewedGymIds = ownReviews.map(({ gymId }) => gymId);
-  // Every gym is locked before the first coach, which is the order of all other transactions.
-  const affectedGyms = await transaction
-    .select()
-    .from(gyms)
-    .where(or(eq(gyms.ownerId, userId), inArray(gyms.id, reviewedGymIds)))
-    .orderBy(gyms.id)
-    .for("no key update");
+  const affectedGyms = await lockUserGyms(transaction, userId);
   for (const gym of affectedGyms) {
     if (gym.ownerId === userId && !gym.suspendedAt) await applySuspension(scope, gym, reason);
   }

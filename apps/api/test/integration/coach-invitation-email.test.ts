@@ -85,3 +85,24 @@ describe("the email for a coach's invitation", () => {
     expect(mailer.sentMessages).toEqual([]);
   });
 });
+
+describe("the email for an owner's answer", () => {
+  it.each([
+    ["accept", "en", "Nile Boxing accepted your request"],
+    ["decline", "en", "Nile Boxing declined your request"],
+    ["accept", "ar", "تم قبول طلبك: Nile Boxing"],
+    ["decline", "ar", "لم يُقبل طلبك: Nile Boxing"],
+  ] as const)("tells the coach of %s in their language, %s", async (answer, locale, subject) => {
+    const gym = await createGymWithToken({ name: "Nile Boxing" });
+    const user = await createUser({ locale });
+    const { id: coachId } = await createCoach({ userId: user.id });
+    await testApp.linkCoach({ gymId: gym.id, coachId, status: "invited" });
+
+    await client.post(`/gyms/${gym.id}/coaches/${coachId}/${answer}`, {
+      token: gym.token,
+      body: {},
+    });
+
+    expect(mailer.sentMessages).toMatchObject([{ to: user.email, subject }]);
+  });
+});

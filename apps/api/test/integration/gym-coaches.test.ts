@@ -224,3 +224,14 @@ describe("POST /gyms/:id/coaches/:coachId/decline", () => {
     expect(profile.gyms).toMatchObject([{ status: "active", claimedCoach: null }]);
   });
 });
+
+describe("a coach's classCount", () => {
+  it("is 1 for a class and its copy in the Ramadan timetable", async () => {
+    const gym = await createGymWithToken();
+    const values = { gymId: gym.id, coachId: (await createCoach({ gymId: gym.id })).id };
+    await createClassSession(values);
+    await createClassSession({ ...values, timetableKind: "ramadan" });
+
+    expect(await listGymCoaches(gym)).toMatchObject([{ classCount: 1 }]);
+  });
+});

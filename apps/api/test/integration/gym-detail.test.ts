@@ -100,6 +100,18 @@ describe("GET /gyms/:id", () => {
     expect(getIds(body.classSessions)).toEqual(getIds([first, second, third]));
   });
 
+  it("lists classes with one start time by level, then title", async () => {
+    const { id: gymId } = await createGym();
+    const fourth = await createClassSession({ gymId, level: "advanced", title: "A" });
+    const third = await createClassSession({ gymId, level: "intermediate", title: "A" });
+    const second = await createClassSession({ gymId, level: "beginner", title: "C" });
+    const first = await createClassSession({ gymId, level: "beginner", title: "B" });
+
+    const { body } = await client.get(`/gyms/${gymId}`);
+
+    expect(getIds(body.classSessions)).toEqual(getIds([first, second, third, fourth]));
+  });
+
   it("leaves out a coach whose invitation is not accepted", async () => {
     const gym = await createGym();
     const coach = await createCoach();

@@ -1,5 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { getOnlyRow } from "../../src/db/database.js";
 import { gyms } from "../../src/db/schema/gyms.js";
+import { runConcurrently } from "../support/run-concurrently.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
 const { client, database, geocoder, createUser, createOwnedGym, createClassSession } =
@@ -67,11 +69,30 @@ describe("POST /gyms", () => {
     expect(response.body.fieldErrors).toMatchObject([{ field, code }]);
   });
 
+  it("answers 3 identical requests with the same draft", async () => {
+    const { token } = await createUser();
+    const body = { ...REQUIRED_FIELDS, sports: ["mma"], whatsapp: "01001234567" };
+
+    const responses = await runConcurrently(3, () => client.post("/gyms", { token, body }));
+
+    const draft = getOnlyRow(await database.select().from(gyms));
+    expect(responses.map((response) => response.body.id)).toEqual(Array(3).fill(draft.id));
+  });
+
+  it("creates a second draft with the same name at another address", async () => {
+    const { token } = await createUser();
+    await client.post("/gyms", { token, body: { ...REQUIRED_FIELDS, address: "1 Nile Street" } });
+
+    await client.post("/gyms", { token, body: { ...REQUIRED_FIELDS, address: "2 Nile Street" } });
+
+    expect(await database.$count(gyms)).toBe(2);
+  });
+
   it("creates 20 of 22 concurrently requested gyms", async () => {
     const { token } = await createUser();
 
-    const responses = await Promise.all(
-      Array.from({ length: 22 }, () => client.post("/gyms", { token, body: REQUIRED_FIELDS })),
+    const responses = await runConcurrently(22, (index) =>
+      client.post("/gyms", { token, body: { ...REQUIRED_FIELDS, name: `Gym ${index}` } }),
     );
 
     expect(await database.$count(gyms)).toBe(20);

@@ -119,6 +119,16 @@ describe("parameters of GET /gyms", () => {
     expect(response.body.fieldErrors).toEqual([fieldError]);
   });
 
+  it("reads a latitude of 1e-200, whose square underflows, as 0", async () => {
+    await createGym({ lat: 0, lng: 31 });
+
+    const { body } = await client.get("/gyms", {
+      query: { lat: `0.${"0".repeat(199)}1`, lng: 31 },
+    });
+
+    expect(body.items).toMatchObject([{ distanceM: 0 }]);
+  });
+
   it("reads coordinates in Arabic-Indic digits", async () => {
     await createGym({ lat: 30.5, lng: 31 });
 

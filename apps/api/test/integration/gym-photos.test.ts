@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { NIL_ID } from "../../src/lib/pagination.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
 const { client, photoStorage, createOwnedGym, createGymPhoto } = await setUpTestApp();
@@ -84,8 +85,16 @@ describe("GET /photos/:key", () => {
     expect(response.headers.get("Cache-Control")).toBe("public, max-age=31536000, immutable");
   });
 
-  it("answers 404 for an unknown key", async () => {
-    expect((await client.get(`/photos/${randomUUID()}.jpg`)).status).toBe(404);
+  it.each([`${NIL_ID}.jpg`, "photo.jpg"])("answers 404 for the unknown key %s", async (key) => {
+    expect((await client.get(`/photos/${key}`)).status).toBe(404);
+  });
+
+  it("answers 404 for a deleted photo whose file the storage failed to delete", async () => {
+    const { gymPath, token, firstId } = await createGymWithTwoPhotos();
+    photoStorage.failure = new Error("The storage is unavailable.");
+    await client.delete(`${gymPath}/photos/${firstId}`, { token });
+
+    expect((await client.get(`/photos/${firstId}.jpg`)).status).toBe(404);
   });
 
   it.each(["..%2Fphoto.jpg", "photo%00.jpg", "photo.png"])("rejects the key %s", async (key) => {

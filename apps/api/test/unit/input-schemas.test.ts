@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
 import { getFieldErrors } from "../../src/lib/field-errors.js";
+import { emailSchema } from "../../src/schemas/auth.schema.js";
 import { integerInput } from "../../src/schemas/number.schema.js";
-import { publicText } from "../../src/schemas/text.schema.js";
+import { publicLine, publicText } from "../../src/schemas/text.schema.js";
 
 function getErrors(schema: z.ZodType, value: unknown) {
   const { error } = z.object({ value: schema }).safeParse({ value });
@@ -36,6 +37,23 @@ describe("publicText", () => {
   });
 });
 
+describe("publicLine", () => {
+  it.each(["Nile\r\nClub", "Nile\tClub", " Nile \u00a0   Club "])(
+    "cleans %j to one line before checking its length",
+    (value) => {
+      expect(publicLine({ min: 2, max: 10 }).parse(value)).toBe("Nile Club");
+    },
+  );
+});
+
+describe("getFieldErrors", () => {
+  it("reports the first 100 of 1000 invalid fields", () => {
+    const schema = z.array(z.object({ rating: z.int() }));
+
+    expect(getErrors(schema, Array(1000).fill({}))).toHaveLength(100);
+  });
+});
+
 describe("integerInput", () => {
   const schema = integerInput({ min: 0, max: 500 });
 
@@ -53,5 +71,14 @@ describe("integerInput", () => {
     [1e30, "too_large"],
   ])("rejects %j as %s", (value, code) => {
     expect(getErrors(schema, value)).toMatchObject([{ code }]);
+  });
+});
+
+describe("emailSchema", () => {
+  it.each([
+    [64, true],
+    [65, false],
+  ])("with %i characters before the @ succeeds: %s", (length, isValid) => {
+    expect(emailSchema.safeParse(`${"a".repeat(length)}@example.com`).success).toBe(isValid);
   });
 });

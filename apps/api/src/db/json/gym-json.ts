@@ -80,7 +80,8 @@ export function buildTimetableFields(
     classSessions: buildJsonArray<ClassSession>(
       CLASS_SESSION_FIELDS,
       sql`from ${classSessions} where ${and(eq(classSessions.gymId, gyms.id), condition)}
-        order by ${classSessions.dayOfWeek}, ${classSessions.startMin}, ${classSessions.id}`,
+        order by ${classSessions.dayOfWeek}, ${classSessions.startMin},
+          ${classSessions.level}, ${classSessions.title}, ${classSessions.id}`,
     ),
     ramadanStartDate: gyms.ramadanStartDate,
     ramadanEndDate: gyms.ramadanEndDate,

@@ -1,6 +1,6 @@
 import { html } from "hono/html";
 import type { Locale } from "../../domain/enums.js";
-import { findArea } from "../../domain/governorates.js";
+import { getAreaNames } from "../../domain/governorates.js";
 import type { Gym } from "../../schemas/gym.schema.js";
 import { type Html, renderMessagePage, renderPage } from "../page-layout.js";
 import { SHARE_TEXTS } from "./share-texts.js";
@@ -11,14 +11,6 @@ interface SharePageOptions {
   publicBaseUrl: string;
   /** The Cairo date. */
   today: string;
-}
-
-/** The district's name, unless it is "Other", and the governorate's. */
-function getAreaNames(gym: Gym, locale: Locale): string[] {
-  const area = findArea(gym);
-  return (area ? [area.district, area.governorate] : [])
-    .filter(({ id }) => id !== `${gym.governorate}-other`)
-    .map(({ nameAr, nameEn }) => (locale === "ar" ? nameAr : nameEn));
 }
 
 function renderOpenGraphTags(gym: Gym, { locale, publicBaseUrl }: SharePageOptions): Html {

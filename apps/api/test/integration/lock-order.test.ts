@@ -1,0 +1,106 @@
+import { eq } from "drizzle-orm";
+import { describe, expect, it } from "vitest";
+import { runTransaction, type Transaction } from "../../src/db/database.js";
+import { coaches } from "../../src/db/schema/coaches.js";
+import { gyms } from "../../src/db/schema/gyms.js";
+import { classSessions } from "../../src/db/schema/timetables.js";
+import { waitForBlockedBackends } from "../support/blocked-backends.js";
+import type { HttpResponse } from "../support/http-client.js";
+import { createModerationScenario } from "../support/moderation-scenarios.js";
+import { setUpTestApp } from "../support/set-up-test-app.js";
+
+const testApp = await setUpTestApp();
+const {
+  client,
+  database,
+  createOwnedGym,
+  createCoach,
+  createClassSession,
+  createReview,
+  createCoachRating,
+} = testApp;
+
+const body = { confirmation: "DELETE" };
+
+/** Runs the second half of a transaction once `sendRequest` is blocked by the first half. */
+async function interleaveRequest(steps: {
+  runFirstHalf: (transaction: Transaction) => Promise<unknown>;
+  sendRequest: () => Promise<HttpResponse>;
+  runSecondHalf: (transaction: Transaction) => Promise<unknown>;
+}) {
+  const { request } = await runTransaction(database, async (transaction) => {
+    await steps.runFirstHalf(transaction);
+    const request = steps.sendRequest();
+    await waitForBlockedBackends(database.$client, 1);
+    await steps.runSecondHalf(transaction);
+    return { request };
+  });
+  return request;
+}
+
+describe("deleting a gym", () => {
+  it("causes no deadlock while its rated coach is being deleted", async () => {
+    const { gym, token } = await createOwnedGym();
+    const coach = await createCoach();
+    const review = await createReview({ gymId: gym.id });
+    await createCoachRating({ reviewId: review.id, coachId: coach.id });
+    const isCoach = eq(coaches.id, coach.id);
+
+    const response = await interleaveRequest({
+      runFirstHalf: (transaction) =>
+        transaction.select().from(coaches).where(isCoach).for("update"),
+      sendRequest: () => client.delete(`/gyms/${gym.id}`, { token, body }),
+      runSecondHalf: (transaction) => transaction.delete(coaches).where(isCoach),
+    });
+
+    expect(response.status).toBe(204);
+  });
+});
+
+describe("deleting a coach causes no deadlock with an edit of their classes", () => {
+  async function sendDuringClassEdit(
+    { gymId, coach }: { gymId: string; coach: { id: string } },
+    sendRequest: () => Promise<HttpResponse>,
+  ) {
+    await createClassSession({ gymId, coachId: coach.id, dayOfWeek: 1 });
+    await createClassSession({ gymId, dayOfWeek: 2 });
+    return interleaveRequest({
+      async runFirstHalf(transaction) {
+        await transaction.select().from(gyms).for("no key update");
+        await transaction.update(classSessions).set({ title: "Sparring" });
+      },
+      sendRequest,
+      runSecondHalf: (transaction) => transaction.update(classSessions).set({ coachId: coach.id }),
+    });
+  }
+
+  it("when the coach deletes their account", async () => {
+    const scenario = await createModerationScenario(testApp);
+
+    const response = await sendDuringClassEdit(scenario, () =>
+      client.delete("/me", { token: scenario.coachUser.token, body }),
+    );
+
+    expect(response.status).toBe(204);
+  });
+
+  it("when a moderator removes the profile", async () => {
+    const scenario = await createModerationScenario(testApp);
+    const report = await scenario.enqueueReport("coach");
+
+    const response = await sendDuringClassEdit(scenario, () => scenario.removeContent(report));
+
+    expect(response.status).toBe(204);
+  });
+
+  it("when a moderator bans the coach and removes their content", async () => {
+    const scenario = await createModerationScenario(testApp);
+    const ban = { reason: "Spam.", shouldRemoveContent: true };
+
+    const response = await sendDuringClassEdit(scenario, () =>
+      scenario.sendAsModerator("PUT", `/banned-users/${scenario.coachUser.id}`, ban),
+    );
+
+    expect(response.status).toBe(204);
+  });
+});
