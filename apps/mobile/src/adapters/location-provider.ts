@@ -1,7 +1,7 @@
 import type { Coordinates } from "@/domain/coordinates";
 import type { Permission } from "./permission";
 
-export interface LocationPermission extends Permission {
+interface LocationPermission extends Permission {
   /** False when the user granted an approximate location only. */
   isPrecise: boolean;
 }

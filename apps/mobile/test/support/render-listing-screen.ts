@@ -4,7 +4,7 @@ import { buildPage } from "./gym-builders";
 import { advanceTimers, renderApp } from "./render-app";
 import { buildUser } from "./user-builder";
 
-type RouteName = "Listing" | "GymEditor" | "GymPin" | "GymPhotoEditor";
+type RouteName = "Listing" | "GymEditor" | "GymPin" | "GymPhotoEditor" | "Dashboard";
 
 /** Opens a screen of `listing` as its owner. The fake API applies each PATCH to the listing. */
 export async function renderListingScreen(

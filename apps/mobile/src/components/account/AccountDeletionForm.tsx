@@ -21,8 +21,7 @@ export function AccountDeletionForm({ onDeleted }: { onDeleted: () => void }): R
     <DeletionForm
       title={t("account.deletion.title")}
       submitLabel={t("account.deletion.submit")}
-      mutation={deletion}
-      onConfirm={(confirmation) => deletion.mutate({ confirmation }, { onSuccess: onDeleted })}
+      onDelete={(input) => deletion.mutateAsync(input, { onSuccess: onDeleted })}
     >
       <Text color="secondaryText">{t("account.deletion.message")}</Text>
       <Column gap="md">

@@ -33,8 +33,7 @@ export function GymDeletionForm({ listing, onDeleted, onHidden }: GymDeletionFor
     <DeletionForm
       title={t("listing.deletion.title")}
       submitLabel={t("listing.deletion.submit")}
-      mutation={deleteGym}
-      onConfirm={(confirmation) => deleteGym.mutate({ confirmation })}
+      onDelete={deleteGym.mutateAsync}
     >
       <Text color="secondaryText">{t("listing.deletion.message", { name: listing.name })}</Text>
       {listing.ratingCount > 0 ? (

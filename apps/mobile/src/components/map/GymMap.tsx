@@ -1,16 +1,16 @@
 import {
+  type ComponentType,
+  type ReactNode,
   use,
   useEffect,
   useMemo,
   useRef,
   useState,
-  type ComponentType,
-  type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { MapHandle, MapMarker, MapViewProps } from "@/adapters/maps";
-import type { Coordinates } from "@/domain/coordinates";
+import type { GymSearch } from "@/domain/gym-filters";
 import { useBottomPadding } from "@/hooks/ui/use-bottom-padding";
 import { createClusterFinder } from "@/lib/gym-clusters";
 import { getEnclosingRegion, getNearbyRegion } from "@/lib/map-region";
@@ -25,10 +25,11 @@ interface GymMapProps {
   /** At least one gym. */
   gyms: readonly GymMarker[];
   /** With a position the map opens around it; otherwise it fits every gym. */
-  position: Coordinates | null;
+  search: GymSearch;
 }
 
-export function GymMap({ MapView, gyms, position }: GymMapProps): ReactNode {
+export function GymMap({ MapView, gyms, search }: GymMapProps): ReactNode {
+  const { position } = search;
   const styles = useStyles();
   const { t } = useTranslation();
   const mapRef = useRef<MapHandle>(null);
@@ -78,7 +79,7 @@ export function GymMap({ MapView, gyms, position }: GymMapProps): ReactNode {
       />
       {selectedGym && (
         <View style={[styles.card, { bottom: bottomInset }]}>
-          <SelectedGymCard key={selectedGym.id} gymId={selectedGym.id} />
+          <SelectedGymCard key={selectedGym.id} marker={selectedGym} search={search} />
         </View>
       )}
     </View>

@@ -26,9 +26,7 @@ export function MapResults({ search, emptyState, onShowList }: MapResultsProps):
   const mapKey = useMapKey(markersQuery.data);
 
   if (MapView && markersQuery.data?.length) {
-    return (
-      <GymMap key={mapKey} MapView={MapView} gyms={markersQuery.data} position={search.position} />
-    );
+    return <GymMap key={mapKey} MapView={MapView} gyms={markersQuery.data} search={search} />;
   }
   return (
     <ScrollContent>

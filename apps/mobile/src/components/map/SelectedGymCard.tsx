@@ -13,16 +13,23 @@ import { ScalePressable } from "@/components/ui/ScalePressable";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import type { GymSearch } from "@/domain/gym-filters";
 import { useAreaNames } from "@/hooks/area/use-governorates";
-import { useGym } from "@/hooks/gym/use-gyms";
+import { useGym, useMatchingClassSessionIds } from "@/hooks/gym/use-gyms";
 import { useFormatters } from "@/i18n/use-formatters";
-import type { Gym } from "@/types/api.generated";
+import type { Gym, GymMarker } from "@/types/api.generated";
+
+interface SelectedGymCardProps {
+  marker: GymMarker;
+  search: GymSearch;
+}
 
 /** The card over the map for the gym whose pin was pressed. */
-export function SelectedGymCard({ gymId }: { gymId: string }): ReactNode {
+export function SelectedGymCard({ marker, search }: SelectedGymCardProps): ReactNode {
   const { t } = useTranslation();
-  const { data: gym, error, refetch } = useGym(gymId);
-  if (gym) return <CompactGymCard gym={gym} />;
+  const { data: gym, error, refetch } = useGym(marker.id);
+  const matchingClassSessionIds = useMatchingClassSessionIds(search, marker);
+  if (gym) return <CompactGymCard gym={gym} matchingClassSessionIds={matchingClassSessionIds} />;
   if (!error) return <RowsSkeleton rowCount={1} hasParagraph />;
   return (
     <Card>
@@ -32,11 +39,18 @@ export function SelectedGymCard({ gymId }: { gymId: string }): ReactNode {
   );
 }
 
-function CompactGymCard({ gym }: { gym: Gym }): ReactNode {
+interface CompactGymCardProps {
+  gym: Gym;
+  matchingClassSessionIds: string[] | undefined;
+}
+
+function CompactGymCard({ gym, matchingClassSessionIds }: CompactGymCardProps): ReactNode {
   const navigation = useNavigation();
   const areaText = useFormatters().formatList(useAreaNames(gym));
   return (
-    <ScalePressable onPress={() => navigation.navigate("GymDetail", { gymId: gym.id })}>
+    <ScalePressable
+      onPress={() => navigation.navigate("GymDetail", { gymId: gym.id, matchingClassSessionIds })}
+    >
       <Card>
         <Row gap="md">
           <GymThumbnail photo={gym.photos[0]} sport={gym.sports[0]} size={76} />
@@ -54,7 +68,7 @@ function CompactGymCard({ gym }: { gym: Gym }): ReactNode {
           </Column>
         </Row>
         <Divider />
-        <NextClassLine schedule={gym} />
+        <NextClassLine schedule={gym} classSessionIds={matchingClassSessionIds} />
       </Card>
     </ScalePressable>
   );

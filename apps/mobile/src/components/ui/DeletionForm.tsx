@@ -2,56 +2,42 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { cleanText } from "@/domain/typed-input";
-import { Button } from "./Button";
-import { ErrorNotice } from "./ErrorNotice";
+import {
+  CONFIRMATION_WORD,
+  createDeletionSchema,
+  type DeletionInput,
+} from "@/domain/forms/deletion-form";
+import { useFormSubmission } from "@/hooks/ui/use-form-submission";
 import { FormTextField } from "./FormTextField";
 import { SheetLayout } from "./SheetLayout";
-
-const CONFIRMATION_WORD = "DELETE";
+import { SubmitButton } from "./SubmitButton";
 
 interface DeletionFormProps {
   title: string;
   submitLabel: string;
-  mutation: { isPending: boolean; error: Error | null };
-  onConfirm: (confirmation: typeof CONFIRMATION_WORD) => void;
+  onDelete: (input: DeletionInput) => Promise<void>;
   /** Says what is deleted, and offers an alternative if there is one. */
   children: ReactNode;
 }
 
-/** The content of a `Sheet` that deletes something for good once the user has typed DELETE. */
+/** The content of a `Sheet` that deletes something permanently once the user has typed DELETE. */
 export function DeletionForm({
   title,
   submitLabel,
-  mutation,
-  onConfirm,
+  onDelete,
   children,
 }: DeletionFormProps): ReactNode {
   const { t } = useTranslation();
-  const schema = z.object({
-    confirmation: z
-      .string()
-      .transform((text) => cleanText(text).toUpperCase())
-      .pipe(z.literal(CONFIRMATION_WORD, t("common.deletionError", { word: CONFIRMATION_WORD }))),
+  const form = useForm({
+    resolver: zodResolver(createDeletionSchema(t)),
+    defaultValues: { confirmation: "" },
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { confirmation: "" } });
-  const submitForm = form.handleSubmit(({ confirmation }) => onConfirm(confirmation));
+  const submission = useFormSubmission(form, onDelete);
 
   return (
     <SheetLayout
       title={title}
-      footer={
-        <>
-          <ErrorNotice error={mutation.error} />
-          <Button
-            variant="destructive"
-            label={submitLabel}
-            isLoading={mutation.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton submission={submission} label={submitLabel} variant="destructive" />}
     >
       {children}
       <FormTextField

@@ -18,7 +18,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Stands in place of content that is empty, failed or needs an account, and says what to do. */
+/** Replaces content that is empty, failed or needs an account, and says what to do. */
 export function EmptyState({
   icon,
   title,

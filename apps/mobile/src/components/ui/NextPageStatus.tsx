@@ -5,7 +5,7 @@ import { Button } from "./Button";
 import { ErrorNotice } from "./ErrorNotice";
 import { Column } from "./Stack";
 
-/** Stands after a list's last loaded row: it loads the next page, and says why that failed. */
+/** Follows a list's last loaded row: it loads the next page, and says why that failed. */
 export function NextPageStatus({ query }: { query: PagedQuery<Page<unknown>> }): ReactNode {
   const { t } = useTranslation();
   return (

@@ -8,6 +8,7 @@ import {
 } from "@tanstack/react-query";
 import { useLayoutEffect, useMemo } from "react";
 import { useApi } from "@/context/api-context";
+import { roundCoordinates } from "@/domain/coordinates";
 import type { GymSearch } from "@/domain/gym-filters";
 import { usePreviousDataWhileOnline } from "@/hooks/network/use-previous-data-while-online";
 import { flattenPages, type Page, type PagedQuery, PAGING_OPTIONS } from "@/lib/paging";
@@ -32,6 +33,15 @@ export function useGymMarkers({ filters, query }: GymSearch): UseQueryResult<Gym
     queryFn: () => fetchGymMarkers(api, filters, query),
     placeholderData: usePreviousDataWhileOnline(),
   });
+}
+
+/** A marker holds no classes, so this reads the list of matches that starts at its gym. */
+export function useMatchingClassSessionIds(
+  search: GymSearch,
+  marker: GymMarker,
+): string[] | undefined {
+  const { data } = useGymList({ ...search, position: roundCoordinates(marker) });
+  return flattenPages(data).find(({ id }) => id === marker.id)?.matchingClassSessionIds;
 }
 
 /** A list item is a whole gym, so a gym from any cached list opens at once, and offline. */

@@ -8,7 +8,7 @@ import {
 import { isConnectionError } from "@/lib/api-error";
 
 export interface AffectedQueries {
-  /** The mutation stays pending until these are refetched, so its screen never shows old data. */
+  /** The mutation stays pending until these are refetched, so that its screen shows the result. */
   awaitedKeys: QueryKey[];
   backgroundKeys: QueryKey[];
 }

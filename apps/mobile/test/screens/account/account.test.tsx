@@ -68,6 +68,18 @@ describe("Account", () => {
     expect(await screen.findByText("Salma Adel")).toBeOnTheScreen();
   });
 
+  it("signs out after the account is deleted", async () => {
+    const { api, tokenStorage } = await renderAccount();
+    api.setResponse("DELETE /me", null);
+    await pressControl("Delete account");
+
+    await fillField("Type DELETE to confirm", "DELETE");
+    await pressControl("Delete my account");
+
+    expect(await screen.findByText("Account deleted")).toBeOnTheScreen();
+    expect(await tokenStorage.getToken()).toBeNull();
+  });
+
   it("sends the locale ar once when the language changes to Arabic", async () => {
     const { api } = await renderAccount();
 

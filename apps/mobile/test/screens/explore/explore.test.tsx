@@ -105,6 +105,16 @@ describe("Near me", () => {
   });
 });
 
+it("shows the class that matched on the card of a map pin", async () => {
+  const gym = buildGymMatchingOnTuesday();
+  const { api } = await renderExplore(gym);
+  api.setResponse("GET /gym-markers", buildPage([{ id: gym.id, lat: gym.lat, lng: gym.lng }]));
+
+  await pressButtons("Map", "1 gym");
+
+  expect(await screen.findByText("Sparring")).toBeOnTheScreen();
+});
+
 it("returns from the map to the list on Android's back button", async () => {
   const pressBack = createFakeHardwareBack();
   await renderExplore();

@@ -6,7 +6,7 @@ import { buildPage } from "../../support/gym-builders";
 import { buildDraft, buildListing } from "../../support/listing-builders";
 import { advanceTimers, renderApp } from "../../support/render-app";
 import { renderListingScreen } from "../../support/render-listing-screen";
-import { pressButtons } from "../../support/user-actions";
+import { fillField, pressButtons } from "../../support/user-actions";
 import { buildUser } from "../../support/user-builder";
 
 function renderMyListings(listing: Listing) {
@@ -68,6 +68,21 @@ describe("Listing", () => {
     await advanceTimers(15_000);
 
     expect(await screen.findByText("Hidden from visitors")).toBeOnTheScreen();
+  });
+
+  it("deletes the gym after delete is typed in lower case", async () => {
+    const listing = buildListing();
+    const { api } = await renderListingScreen("Listing", listing);
+    api.setResponse(`DELETE /gyms/${listing.id}`, null);
+    await pressButtons("Delete gym");
+
+    await fillField("Type DELETE to confirm", "delete");
+    await pressButtons("Delete for good");
+
+    expect(api.getRequests(`DELETE /gyms/${listing.id}`)).toMatchObject([
+      { body: { confirmation: "DELETE" } },
+    ]);
+    expect(await screen.findByText("Gym deleted")).toBeOnTheScreen();
   });
 
   it("hides the gym from the deletion sheet", async () => {
