@@ -12,7 +12,7 @@ export function LocationFailureNotice({ failure }: { failure: LocationFailure })
     <Notice tone="danger" icon="alert-circle" title={failure.title} message={failure.message}>
       {failure.needsSettings && (
         <Button
-          variant="secondary"
+          variant="outlined"
           size="small"
           label={t("common.openSettings")}
           onPress={links.openSettings}

@@ -34,7 +34,7 @@ export function TimetableConfirmationNotice({ gymId }: { gymId: string }): React
           style={styles.action}
         />
         <Button
-          variant="secondary"
+          variant="outlined"
           size="small"
           label={t("common.edit")}
           onPress={() => navigation.navigate("TimetableEditor", { gymId })}

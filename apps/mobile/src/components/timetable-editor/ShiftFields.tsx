@@ -79,7 +79,7 @@ export function ShiftFields({ label, classSessions }: ShiftFieldsProps): ReactNo
           })}
         >
           <Button
-            variant="secondary"
+            variant="outlined"
             size="small"
             label={t("timetableEditor.shift.useLimit", { shift: describeShift(clampedShiftMin) })}
             onPress={() => onChange(clampedShiftMin)}

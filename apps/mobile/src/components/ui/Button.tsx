@@ -10,6 +10,8 @@ import { Text } from "./Text";
 const VARIANT_COLORS = {
   primary: { background: "accent", foreground: "onAccent" },
   secondary: TONE_COLORS.neutral,
+  // For a secondary action inside a `Notice`, whose tint hides the secondary background.
+  outlined: { background: "surface", foreground: "text" },
   tinted: TONE_COLORS.accent,
   destructive: { background: "danger", foreground: "onAccent" },
   text: { background: "transparentBackground", foreground: "accent" },
@@ -52,6 +54,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor: colors[background] },
+        variant === "outlined" && { borderWidth: 1, borderColor: colors.secondaryText },
         isDisabled && styles.disabled,
         style,
       ]}

@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState, type ReactNode } from "react";
-import Animated, { FadeInUp } from "react-native-reanimated";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDependencies } from "@/context/dependencies-context";
 import { ToastContext, type Toasts } from "@/context/toast-context";
@@ -13,6 +14,8 @@ import { Row } from "./Stack";
 import { Text } from "./Text";
 
 const TOAST_DURATION_MS = 4000;
+/** Keeps the toast above a footer and the tab bar. */
+const BOTTOM_OFFSET = 96;
 
 interface Toast {
   outcome: "success" | "error";
@@ -50,39 +53,42 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** It sits at the top, where neither the keyboard, a sheet's footer nor the tab bar covers it. */
 function ToastView({ outcome, message }: Toast): ReactNode {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + SPACING.xs;
+  const bottomInset = useSafeAreaInsets().bottom;
   const isSuccess = outcome === "success";
   useAnnouncement(message);
   return (
-    <Animated.View
-      entering={FadeInUp.duration(ENTER_DURATION_MS)}
-      style={[styles.container, { top }]}
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      style={[styles.container, { bottom: bottomInset + BOTTOM_OFFSET }]}
     >
-      <Row role="alert" gap="sm" style={[styles.toast, styles[outcome]]}>
-        <Icon name={isSuccess ? "checkmark-circle" : "alert-circle"} color="onAccent" />
-        <Text weight="semibold" color="onAccent" style={styles.message}>
-          {message}
-        </Text>
-      </Row>
-    </Animated.View>
+      <Animated.View entering={FadeInDown.duration(ENTER_DURATION_MS)} style={styles.centered}>
+        <Row role="alert" gap="sm" style={[styles.toast, styles[outcome]]}>
+          <Icon name={isSuccess ? "checkmark-circle" : "alert-circle"} color="onAccent" />
+          <Text weight="semibold" color="onAccent" style={styles.message}>
+            {message}
+          </Text>
+        </Row>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: "absolute",
-    start: PAGE_MARGIN - SPACING.xs,
-    end: PAGE_MARGIN - SPACING.xs,
+    start: PAGE_MARGIN,
+    end: PAGE_MARGIN,
     pointerEvents: "none",
   },
+  centered: { alignItems: "center" },
   toast: {
-    minHeight: SIZE.button,
+    maxWidth: "100%",
+    minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.row,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
     boxShadow: [
       { offsetX: 0, offsetY: 8, blurRadius: 20, spreadDistance: -8, color: colors.scrim },
     ],

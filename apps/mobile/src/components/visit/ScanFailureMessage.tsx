@@ -68,17 +68,18 @@ export function ScanFailureMessage({
 }: ScanFailureMessageProps): ReactNode {
   const { t } = useTranslation();
   const content = useFailureContent(failure);
+  const needsSettings = failure.source === "location" && failure.details.needsSettings;
+
   return (
     <ScanMessage gymId={gymId} tone="warning" {...content}>
-      {failure.source === "location" && failure.details.needsSettings && (
-        <Button
-          variant="secondary"
-          icon="settings-outline"
-          label={t("common.openSettings")}
-          onPress={onOpenSettings}
-        />
+      {needsSettings && (
+        <Button icon="settings-outline" label={t("common.openSettings")} onPress={onOpenSettings} />
       )}
-      <Button label={t("common.retry")} onPress={onRetry} />
+      <Button
+        variant={needsSettings ? "secondary" : "primary"}
+        label={t("common.retry")}
+        onPress={onRetry}
+      />
     </ScanMessage>
   );
 }

@@ -32,7 +32,7 @@ export function MyReviewsScreen({ navigation }: ScreenProps<"MyReviews">): React
       {visitsQuery.isLoadingError && reviewsQuery.data && (
         <Notice tone="warning" icon="alert-circle" title={t("review.mine.visitsFailed")}>
           <Button
-            variant="secondary"
+            variant="outlined"
             size="small"
             label={t("common.retry")}
             onPress={() => void visitsQuery.refetch()}

@@ -44,7 +44,7 @@ it("sends the rating, the trimmed text and the coach ratings", async () => {
   await fillReview(` ${TEXT}\n`);
 
   await submitReview();
-  await screen.findByText("Thanks! Your review is live.");
+  await screen.findByText("Thanks! Your review is live");
 
   expect(api.getRequests(REVIEW_ENDPOINT)[0]?.body).toEqual({
     visitId: visit.id,
@@ -99,7 +99,7 @@ it("submits again without a coach who has left the gym", async () => {
 
   api.setResponse(REVIEW_ENDPOINT, buildOwnReview(gym));
   await submitReview();
-  await screen.findByText("Thanks! Your review is live.");
+  await screen.findByText("Thanks! Your review is live");
 
   expect(api.getRequests(REVIEW_ENDPOINT)[1]?.body).toMatchObject({ coachRatings: [] });
 });
@@ -135,7 +135,7 @@ describe("the draft", () => {
     await fillReview();
 
     await submitReview();
-    await screen.findByText("Thanks! Your review is live.");
+    await screen.findByText("Thanks! Your review is live");
 
     expect(storage.items.get("gawla.reviewDrafts")).toBe("[]");
   });
