@@ -25,7 +25,8 @@ test("a restart offline 28 days later opens the timetable of a gym that was only
   await app.restartApp();
   await getGymCard(page).click();
 
-  await expect(page.getByText("Pad work", { exact: true })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Timetable" })).toBeVisible();
+  await expect(page.getByText("Pad work").filter({ visible: true })).toHaveCount(1);
 });
 
 test("Saved is readable after a restart offline", async ({ api, app, page }) => {

@@ -5,7 +5,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { createFakeHardwareBack } from "../support/hardware-back";
 import { advanceTimers, renderApp } from "../support/render-app";
 import { createSignInApi } from "../support/sign-in-steps";
-import { pressControl } from "../support/user-actions";
+import { fillField, pressControl } from "../support/user-actions";
 import { buildUser } from "../support/user-builder";
 
 const ANIMATED_REACTION_DELAY_MS = 50;
@@ -13,7 +13,9 @@ const ANIMATED_REACTION_DELAY_MS = 50;
 async function openDeletionSheet({ keyboardHeight = 0 } = {}) {
   jest.mocked(useKeyboardState).mockReturnValue(keyboardHeight);
   const account = buildUser();
-  await renderApp({ api: createSignInApi(account), account });
+  const api = createSignInApi(account);
+  api.withholdResponse("DELETE /me");
+  await renderApp({ api, account });
   await pressControl("Account", "tab");
   await pressControl("Delete account");
   return screen.UNSAFE_getByType(BottomSheetModal);
@@ -26,6 +28,16 @@ it("closes on Android's back button", async () => {
   await pressBack();
 
   expect(screen.UNSAFE_queryByType(BottomSheetModal)).toBeNull();
+});
+
+it("stays open on Close while its form's request is pending", async () => {
+  await openDeletionSheet();
+  await fillField("Type DELETE to confirm", "DELETE");
+  await pressControl("Delete my account");
+
+  await pressControl("Close");
+
+  expect(screen.getByLabelText("Type DELETE to confirm")).toBeOnTheScreen();
 });
 
 it.each([

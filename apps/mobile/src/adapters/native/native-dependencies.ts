@@ -7,8 +7,8 @@ import { nativeCamera } from "./native-camera";
 import { createNativeConnectivity } from "./native-connectivity";
 import { nativeDateTimePickers } from "./native-date-time-pickers";
 import { nativeHaptics } from "./native-haptics";
-import { nativeLinks } from "./native-links";
-import { createNativeLocalization } from "./native-localization";
+import { createNativeLinks } from "./native-links";
+import { createNativeLocalization, isLayoutReload } from "./native-localization";
 import { nativeLocation } from "./native-location";
 import { createNativeMaps } from "./native-maps";
 import { nativePhotoPicker } from "./native-photo-picker";
@@ -26,7 +26,7 @@ export function createNativeDependencies(): AppDependencies {
     connectivity: createNativeConnectivity(),
     dateTimePickers: nativeDateTimePickers,
     haptics: nativeHaptics,
-    links: nativeLinks,
+    links: createNativeLinks(isLayoutReload(AsyncStorage)),
     localization: createNativeLocalization(AsyncStorage),
     location: nativeLocation,
     maps: createNativeMaps(buildSettings),

@@ -14,6 +14,11 @@ function getDeviceLanguage(): Language {
   return languageCodes.find((code) => code === "ar" || code === "en") ?? "en";
 }
 
+/** Call it before the app starts, which removes the marker. */
+export async function isLayoutReload(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.getItem(RELOAD_MARKER_KEY)) !== null;
+}
+
 export function createNativeLocalization(storage: KeyValueStorage): Localization {
   const layoutDirection = I18nManager.isRTL ? "rtl" : "ltr";
 

@@ -43,12 +43,15 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
   const orphanedModalRef = useRef<BottomSheetModal>(null);
   const topInset = useSafeAreaInsets().top + SPACING.md;
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const confirmDiscard = useDiscardConfirmation();
   const isVisible = useIsOriginScreenVisible();
 
   const requestClose = useStableCallback(async () => {
-    if (orphanedModalRef.current) orphanedModalRef.current.dismiss();
-    else if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+    if (orphanedModalRef.current) return orphanedModalRef.current.dismiss();
+    // A request that was sent cannot be discarded, and its outcome needs the form.
+    if (isSubmitting) return;
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   });
   const handleAnimate = useStableCallback((_fromIndex: number, toIndex: number) => {
     // The library ignores an unmount before the opening animation, such as after a double tap.
@@ -76,7 +79,7 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
     [requestClose],
   );
   const sheetState = useMemo(
-    () => ({ isFullHeight, requestClose, setHasUnsavedChanges }),
+    () => ({ isFullHeight, requestClose, setHasUnsavedChanges, setIsSubmitting }),
     [isFullHeight, requestClose],
   );
 
@@ -89,7 +92,7 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
       enableDynamicSizing={!isFullHeight}
       // A full-height sheet is dragged by its handle, so ordinary scroll views work inside it.
       enableContentPanningGesture={!isFullHeight}
-      enablePanDownToClose={!hasUnsavedChanges}
+      enablePanDownToClose={!hasUnsavedChanges && !isSubmitting}
       animationConfigs={ANIMATION_CONFIG}
       containerComponent={Container}
       backdropComponent={renderBackdrop}

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { use, useEffect, type ReactNode } from "react";
 import type { FormSubmission } from "@/hooks/ui/use-form-submission";
 import { Button } from "./Button";
 import { ErrorNotice } from "./ErrorNotice";
+import { SheetContext } from "./sheet-context";
 
 export interface SubmitButtonProps {
   submission: FormSubmission;
@@ -17,14 +18,17 @@ export function SubmitButton({
   errorDetail,
   ...buttonProps
 }: SubmitButtonProps): ReactNode {
+  const { isSubmitting } = submission;
+  const sheetState = use(SheetContext);
+  useEffect(() => {
+    sheetState?.setIsSubmitting(isSubmitting);
+    return () => sheetState?.setIsSubmitting(false);
+  }, [sheetState, isSubmitting]);
+
   return (
     <>
       <ErrorNotice error={submission.formError} detail={errorDetail} />
-      <Button
-        {...buttonProps}
-        isLoading={submission.isSubmitting}
-        onPress={submission.submitForm}
-      />
+      <Button {...buttonProps} isLoading={isSubmitting} onPress={submission.submitForm} />
     </>
   );
 }

@@ -4,6 +4,7 @@ interface SheetState {
   isFullHeight: boolean;
   /** Closes the sheet, after a confirmation if it has unsaved changes. */
   requestClose: () => void;
+  setIsSubmitting: (isSubmitting: boolean) => void;
   setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
 }
 

@@ -1,5 +1,5 @@
 import * as Linking from "expo-linking";
-import { nativeLinks } from "@/adapters/native/native-links";
+import { createNativeLinks } from "@/adapters/native/native-links";
 import { createListeners } from "../../fakes/listeners";
 
 const mockUrlListeners = createListeners<{ url: string }>();
@@ -7,10 +7,20 @@ const mockUrlListeners = createListeners<{ url: string }>();
 jest.mock("expo-linking", () => ({
   canOpenURL: async () => false,
   openURL: jest.fn(),
+  getInitialURL: async () => "gawla://gyms/1",
   addEventListener: (_type: string, listener: (event: { url: string }) => void) => ({
     remove: mockUrlListeners.subscribe(listener),
   }),
 }));
+
+const nativeLinks = createNativeLinks(Promise.resolve(false));
+
+it.each([
+  [false, "gawla://gyms/1"],
+  [true, null],
+])("with isReload %s gives the initial URL %p", async (isReload, expectedUrl) => {
+  expect(await createNativeLinks(Promise.resolve(isReload)).getInitialUrl()).toBe(expectedUrl);
+});
 
 it("opens a URL for which canOpenURL returns false", async () => {
   await nativeLinks.openUrl("https://wa.me/201001234567");
