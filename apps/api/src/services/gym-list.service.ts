@@ -9,7 +9,7 @@ import {
   getFilterVariant,
   matchGym,
 } from "../db/gym-filter.js";
-import { buildGymFields } from "../db/json/gym-json.js";
+import { buildGymFields, CLASS_ORDER_WITHIN_DAY } from "../db/json/gym-json.js";
 import {
   buildJsonArray,
   buildJsonObject,
@@ -45,7 +45,7 @@ const SORT_VALUES = { rating: gyms.ratingScore, distance: sql`-${distanceM}` };
 
 function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
   const matchingIds = sql`array(select ${classSessions.id} ${fromMatchingClassSessions(variant)}
-    order by ${classSessionDate}, ${classSessions.startMin}, ${classSessions.id})`;
+    order by ${classSessionDate}, ${CLASS_ORDER_WITHIN_DAY})`;
   return {
     ...buildGymFields(GYM_JSON_PLACEHOLDERS),
     matchingClassSessionIds:

@@ -168,7 +168,7 @@ describe("merging two coaches who both have classes", () => {
     ["on different days", { dayOfWeek: 3 }],
     ["in different timetables", { timetableKind: "ramadan" }],
   ])("accepts classes that are %s", async (_relation, values) => {
-    const { gym, acceptClaim } = await createClaimWithClasses(values);
+    const { gym, coach, acceptClaim } = await createClaimWithClasses(values);
 
     await acceptClaim();
 

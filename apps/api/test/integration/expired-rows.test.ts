@@ -24,15 +24,13 @@ describe("deleteExpiredRows", () => {
     [0, 24],
   ])("leaves %i expired sign-in codes after %i hours", async (expectedCount, hours) => {
     const now = clock.getCurrentTime();
-    await database
-      .insert(signInCodes)
-      .values({
-        email: "salma@example.com",
-        locale: "en",
-        codeHash: "hash",
-        createdAt: now,
-        expiresAt: now,
-      });
+    await database.insert(signInCodes).values({
+      email: "salma@example.com",
+      locale: "en",
+      codeHash: "hash",
+      createdAt: now,
+      expiresAt: now,
+    });
     clock.advanceTime({ hours });
 
     await deleteExpiredRows(dependencies);

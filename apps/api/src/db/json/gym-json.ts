@@ -39,6 +39,9 @@ export const CLASS_SESSION_FIELDS = {
   timetableKind: classSessions.timetableKind,
 } satisfies JsonFields<ClassSession>;
 
+export const CLASS_ORDER_WITHIN_DAY: SQL = sql`${classSessions.startMin}, ${classSessions.level},
+  ${classSessions.title}, ${classSessions.id}`;
+
 const FROM_GYM_PHOTOS = sql`from ${gymPhotos} where ${gymPhotos.gymId} = ${gyms.id}
   order by ${gymPhotos.sortIndex}`;
 
@@ -80,8 +83,7 @@ export function buildTimetableFields(
     classSessions: buildJsonArray<ClassSession>(
       CLASS_SESSION_FIELDS,
       sql`from ${classSessions} where ${and(eq(classSessions.gymId, gyms.id), condition)}
-        order by ${classSessions.dayOfWeek}, ${classSessions.startMin},
-          ${classSessions.level}, ${classSessions.title}, ${classSessions.id}`,
+        order by ${classSessions.dayOfWeek}, ${CLASS_ORDER_WITHIN_DAY}`,
     ),
     ramadanStartDate: gyms.ramadanStartDate,
     ramadanEndDate: gyms.ramadanEndDate,
