@@ -22,3 +22,11 @@ export function getEnclosingRegion(points: readonly Coordinates[]): MapRegion {
 export function getNearbyRegion(position: Coordinates): MapRegion {
   return { ...position, latDelta: NEARBY_SPAN_DEGREES, lngDelta: NEARBY_SPAN_DEGREES };
 }
+
+/** Keeps the zoom level of `region`, and puts the point in its upper half, clear of the gym's card. */
+export function getRegionAboveCard(
+  { lat, lng }: Coordinates,
+  { latDelta, lngDelta }: MapRegion,
+): MapRegion {
+  return { lat: lat - latDelta / 5, lng, latDelta: latDelta / 2, lngDelta };
+}

@@ -13,7 +13,7 @@ import type { MapHandle, MapMarker, MapViewProps } from "@/adapters/maps";
 import type { GymSearch } from "@/domain/gym-filters";
 import { useBottomPadding } from "@/hooks/ui/use-bottom-padding";
 import { createClusterFinder } from "@/lib/gym-clusters";
-import { getEnclosingRegion, getNearbyRegion } from "@/lib/map-region";
+import { getEnclosingRegion, getNearbyRegion, getRegionAboveCard } from "@/lib/map-region";
 import { ColorSchemeContext } from "@/theme/color-scheme-context";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -60,9 +60,10 @@ export function GymMap({ MapView, gyms, search }: GymMapProps): ReactNode {
   }));
 
   function handleMarkerPress(markerId: string): void {
-    const expandedRegion = clusters.find(({ id }) => id === markerId)?.expandedRegion;
-    if (expandedRegion) mapRef.current?.moveToRegion(expandedRegion);
-    else setSelectedId(markerId);
+    const cluster = clusters.find(({ id }) => id === markerId);
+    if (!cluster) return;
+    if (!cluster.expandedRegion) setSelectedId(markerId);
+    mapRef.current?.moveToRegion(cluster.expandedRegion ?? getRegionAboveCard(cluster, region));
   }
 
   return (

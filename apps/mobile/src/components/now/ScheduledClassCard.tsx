@@ -69,13 +69,15 @@ function ClassTiming({ scheduledClass }: ScheduledClassProps): ReactNode {
   return (
     <Column gap="sm">
       {hasStarted && <ProgressBar fraction={-minutesUntilStart / (endMin - startMin)} />}
-      <Row gap="sm" justify="space-between" wrap>
-        <Text variant="caption" color="secondaryText">
-          {formatDetails([
-            formatTimeRange(startMin, endMin),
-            priceEgp !== null && formatPrice(scheduledClass),
-          ])}
-        </Text>
+      <Row gap="sm" align="flex-start">
+        <Column fill>
+          <Text variant="caption" color="secondaryText">
+            {formatDetails([
+              formatTimeRange(startMin, endMin),
+              priceEgp !== null && formatPrice(scheduledClass),
+            ])}
+          </Text>
+        </Column>
         <Text variant="caption" weight="semibold" color="accent">
           {hasStarted
             ? t("now.timeLeft", { duration: formatDuration(countMinutesUntil(date, endMin, now)) })

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsNarrow } from "@/hooks/ui/use-is-narrow";
 import { createThemedStyles } from "@/theme/create-themed-styles";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { Icon, type IconName } from "./Icon";
@@ -12,7 +13,7 @@ interface PillProps {
   isSelected: boolean;
   icon?: IconName;
   endIcon?: IconName;
-  /** Gives the chip a quarter of its group's width, so that a group of many forms a grid. */
+  /** Gives the chip a fixed share of its group's width, so that a group of many forms a grid. */
   isGridCell?: boolean;
 }
 
@@ -23,8 +24,9 @@ interface ChipProps extends Omit<PillProps, "endIcon"> {
 
 export function Chip({ icon, role = "checkbox", isGridCell, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
+  const cellStyle = useIsNarrow() ? styles.thirdWidth : styles.quarterWidth;
   return (
-    <Selectable {...props} role={role} style={[styles.touchTarget, isGridCell && styles.gridCell]}>
+    <Selectable {...props} role={role} style={[styles.touchTarget, isGridCell && cellStyle]}>
       <Pill label={props.label} isSelected={props.isSelected} icon={icon} isGridCell={isGridCell} />
     </Selectable>
   );
@@ -83,7 +85,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.input,
   },
-  gridCell: { minWidth: "23%" },
+  quarterWidth: { minWidth: "23%" },
+  thirdWidth: { minWidth: "31%" },
   gridPill: { justifyContent: "center", paddingHorizontal: 6 },
   selectedPill: { backgroundColor: colors.accent },
 }));
