@@ -4,6 +4,7 @@ import type { Language } from "@/domain/language";
 import { isolateOtherScript } from "@/domain/text-script";
 import type { ClassSession } from "@/types/api.generated";
 
+const MAX_UNWRAPPED_LENGTH = 16;
 // Both languages show Western digits.
 const NUMBER_FORMAT = new Intl.NumberFormat("en-US", { maximumFractionDigits: 1 });
 
@@ -133,8 +134,17 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
         : t("formats.kilometers", { kilometers: meters / 1000 });
     },
     formatList: (parts) => joinParts(parts, t("formats.listSeparator")),
-    formatDetails: (parts) => joinParts(parts, " · "),
+    formatDetails: (parts) =>
+      joinParts(
+        parts.map((part) => part && preventShortTextWrap(part)),
+        " · ",
+      ),
   };
+}
+
+/** A line then breaks between two details, and not inside a name or after a number. */
+function preventShortTextWrap(text: string): string {
+  return text.length <= MAX_UNWRAPPED_LENGTH ? text.replaceAll(" ", "\u00A0") : text;
 }
 
 function formatClockTime(minuteOfDay: number): string {
