@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 import { test } from "../support/acceptance-test";
 import { selectPhotos } from "../support/photo-selection";
+import { pressButtons } from "../support/press-buttons";
 import { submitEmailAndCode } from "../support/sign-in";
+import { createTranslator } from "../support/translations";
 
 test("a new owner signs up and publishes a gym", async ({ api, app, page }) => {
   const getButton = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
@@ -66,4 +68,33 @@ test("a new owner signs up and publishes a gym", async ({ api, app, page }) => {
       classSessions: [{ title: "Boxing fundamentals" }],
     },
   ]);
+});
+
+test("an owner at the gym lists it in Arabic and prints its code", async ({ api, app, page }) => {
+  const t = createTranslator("ar");
+  const position = { lat: 30.0405, lng: 31.2033, accuracyM: 10 };
+  await app.openApp({ user: await api.createUser(), language: "ar", device: { position } });
+  await page.getByRole("tab", { name: t("common.tabs.Account") }).click();
+  await pressButtons(page, t("listing.list.title"), t("listing.list.create"));
+
+  await page.getByLabel(t("listing.editor.name")).fill("نادي الأبطال");
+  await page.getByRole("checkbox", { name: t("common.sports.boxing") }).click();
+  await pressButtons(page, `${t("explore.area.district")}:`);
+  await page.getByPlaceholder(t("explore.area.search")).fill("الدقى");
+  await page.getByRole("radio", { name: "الدقي" }).click();
+  await page.getByLabel(t("listing.editor.address")).fill("١٢ شارع مصدق");
+  await page.getByLabel(t("listing.editor.whatsapp")).fill("٠١٠١٢٣٤٥٦٧٨");
+  await pressButtons(
+    page,
+    t("listing.editor.continue"),
+    t("listing.pin.usePosition"),
+    t("listing.pin.confirm"),
+    t("listing.hub.publishNow"),
+    t("listing.hub.getVisitCode"),
+    t("dashboard.visitCode.print"),
+  );
+
+  await expect
+    .poll(async () => (await app.getDeviceLog()).printedHtml.join())
+    .toContain("نادي الأبطال");
 });

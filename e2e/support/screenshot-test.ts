@@ -1,4 +1,3 @@
-import { createRequire } from "node:module";
 import path from "node:path";
 import { expect } from "@playwright/test";
 import type { TFunction } from "i18next";
@@ -13,10 +12,7 @@ import { findSeriousViolations, findSmallTouchTargets } from "./accessibility";
 import { type AppDriver, createAppDriver, type Preferences } from "./app-driver";
 import { saveStableScreenshot } from "./screen-capture";
 import { START_TIME } from "./test-api";
-
-// Node loads the app's sources as CommonJS, and cannot import their exports by name.
-const require = createRequire(import.meta.url);
-const { createI18n }: typeof import("@/i18n/create-i18n") = require("@/i18n/create-i18n");
+import { createTranslator } from "./translations";
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, "../../screenshots");
 
@@ -54,7 +50,7 @@ export const test = acceptanceTest.extend<ScreenshotFixtures>({
   app: ({ page, api, language, appearance }, provide) =>
     provide(createAppDriver(page, api, { language, appearance })),
 
-  t: ({ language }, provide) => provide(createI18n(language).t),
+  t: ({ language }, provide) => provide(createTranslator(language)),
 
   signInAs: ({ api, app }, provide) =>
     provide(async (account, options) => {
