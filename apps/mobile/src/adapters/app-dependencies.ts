@@ -3,6 +3,7 @@ import type { Clock } from "./clock";
 import type { Connectivity } from "./connectivity";
 import type { DateTimePickers } from "./date-time-pickers";
 import type { Haptics } from "./haptics";
+import type { HardwareBack } from "./hardware-back";
 import type { Links } from "./links";
 import type { Localization } from "./localization";
 import type { LocationProvider } from "./location-provider";
@@ -22,6 +23,7 @@ export interface AppDependencies {
   connectivity: Connectivity;
   dateTimePickers: DateTimePickers;
   haptics: Haptics;
+  hardwareBack: HardwareBack;
   links: Links;
   localization: Localization;
   location: LocationProvider;

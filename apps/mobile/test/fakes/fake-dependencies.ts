@@ -1,4 +1,5 @@
 import type { AppDependencies } from "@/adapters/app-dependencies";
+import { nativeHardwareBack } from "@/adapters/native/native-hardware-back";
 import { createFakeCamera } from "./fake-camera";
 import { createFakeClock } from "./fake-clock";
 import { createFakeConnectivity } from "./fake-connectivity";
@@ -25,6 +26,8 @@ function createDefaultFakes(clock = createFakeClock()) {
     connectivity: createFakeConnectivity(),
     dateTimePickers: createFakeDateTimePickers(),
     haptics: { playSelection: jest.fn(), playOutcome: jest.fn() },
+    // The navigator listens to BackHandler too, so tests press the button there.
+    hardwareBack: nativeHardwareBack,
     links: createFakeLinks(),
     localization: createFakeLocalization(),
     location: createFakeLocation(clock),

@@ -3,6 +3,7 @@ import { API_BASE_URL } from "../device/api-base-url";
 import { appendLogEntry } from "../device/device-log";
 import { deviceState } from "../device/device-state";
 import { getPermission, requestPermission } from "../device/permissions";
+import { createFakeHardwareBack } from "./fake-hardware-back";
 import { fakeLinks } from "./fake-links";
 import { fakeLocalization } from "./fake-localization";
 import { fakeLocation } from "./fake-location";
@@ -27,6 +28,7 @@ export const previewDependencies: AppDependencies = {
   connectivity: fakeConnectivity,
   dateTimePickers: { TimePicker: FakeTimePicker, DatePicker: FakeDatePicker },
   haptics: { playSelection: () => {}, playOutcome: () => {} },
+  hardwareBack: createFakeHardwareBack(),
   links: fakeLinks,
   localization: fakeLocalization,
   location: fakeLocation,

@@ -7,6 +7,7 @@ import { nativeCamera } from "./native-camera";
 import { createNativeConnectivity } from "./native-connectivity";
 import { nativeDateTimePickers } from "./native-date-time-pickers";
 import { nativeHaptics } from "./native-haptics";
+import { nativeHardwareBack } from "./native-hardware-back";
 import { createNativeLinks } from "./native-links";
 import { createNativeLocalization, isLayoutReload } from "./native-localization";
 import { nativeLocation } from "./native-location";
@@ -26,6 +27,7 @@ export function createNativeDependencies(): AppDependencies {
     connectivity: createNativeConnectivity(),
     dateTimePickers: nativeDateTimePickers,
     haptics: nativeHaptics,
+    hardwareBack: nativeHardwareBack,
     links: createNativeLinks(isLayoutReload(AsyncStorage)),
     localization: createNativeLocalization(AsyncStorage),
     location: nativeLocation,
