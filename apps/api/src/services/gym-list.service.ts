@@ -55,9 +55,9 @@ function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
 }
 
 const getListStatement = definePreparedStatement((database, variant: ListVariant) => {
-  // A filter that reads other tables runs once. A cheaper one runs again for the page, where it
-  // can follow the rating index and stop after `limit` rows.
-  const isFilterCostly = variant.hasClassFilter || variant.hasQuery;
+  // Distances, and a filter that reads other tables, are computed once. A cheaper match runs again
+  // for the page, where it can follow the rating index and stop after `limit` rows.
+  const isMatchCostly = variant.hasClassFilter || variant.hasQuery || variant.order === "distance";
   const items = buildJsonArray(
     buildListItemFields(variant),
     sql`from page join ${gyms} on ${gyms.id} = page.id
@@ -70,7 +70,7 @@ const getListStatement = definePreparedStatement((database, variant: ListVariant
       itemsJson: sql<JsonText<GymListItem[]>>`items_json`,
     })
     .from(sql`(
-      with matches as ${isFilterCostly ? sql`materialized` : sql`not materialized`} (
+      with matches as ${isMatchCostly ? sql`materialized` : sql`not materialized`} (
         select ${gyms.id}, ${SORT_VALUES[variant.order]} as sort_value
         from ${gyms} where ${matchGym(variant)}
       ), page as (
