@@ -1,9 +1,10 @@
-import { and, eq, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import { type CoachLinkKey, isLinkActive, matchCoachLink } from "../db/coach-links.js";
 import { getOnlyRow, type Queryable, runTransaction, type Transaction } from "../db/database.js";
 import { COACH_LINK_FIELDS } from "../db/json/coach-link-json.js";
 import { buildCoachSummaryFields } from "../db/json/gym-json.js";
 import { buildJsonObject } from "../db/json/json-builders.js";
+import { definePreparedStatement } from "../db/prepared-statement.js";
 import { type CoachRow, coaches, gymCoaches } from "../db/schema/coaches.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { normalizeSearchText } from "../domain/search-text.js";
@@ -66,25 +67,36 @@ async function getActiveCoach(transaction: Transaction, link: CoachLinkKey): Pro
   return row.coach;
 }
 
+const getGymCoachesStatement = definePreparedStatement(
+  (database, variant: { hasCoachId: boolean }) =>
+    database
+      .select({
+        gymCoach: buildJsonObject<GymCoach>({
+          ...buildCoachSummaryFields(sql.placeholder("publicBaseUrl")),
+          ...COACH_LINK_FIELDS,
+          experienceYears: coaches.experienceYears,
+          sports: coaches.sports,
+          hasAccount: sql`${coaches.userId} is not null`,
+        }),
+      })
+      .from(gymCoaches)
+      .innerJoin(coaches, eq(coaches.id, gymCoaches.coachId))
+      .where(
+        and(
+          eq(gymCoaches.gymId, sql.placeholder("gymId")),
+          variant.hasCoachId ? eq(gymCoaches.coachId, sql.placeholder("coachId")) : undefined,
+        ),
+      )
+      .orderBy(gymCoaches.createdAt, coaches.id),
+);
+
 async function selectGymCoaches(
   database: Queryable,
   publicBaseUrl: string,
-  condition: SQL,
+  { gymId, coachId }: { gymId: string; coachId?: string },
 ): Promise<GymCoach[]> {
-  const rows = await database
-    .select({
-      gymCoach: buildJsonObject<GymCoach>({
-        ...buildCoachSummaryFields(publicBaseUrl),
-        ...COACH_LINK_FIELDS,
-        experienceYears: coaches.experienceYears,
-        sports: coaches.sports,
-        hasAccount: sql`${coaches.userId} is not null`,
-      }),
-    })
-    .from(gymCoaches)
-    .innerJoin(coaches, eq(coaches.id, gymCoaches.coachId))
-    .where(condition)
-    .orderBy(gymCoaches.createdAt, coaches.id);
+  const statement = getGymCoachesStatement(database, { hasCoachId: coachId !== undefined });
+  const rows = await statement.execute({ gymId, coachId, publicBaseUrl });
   return rows.map(({ gymCoach }) => gymCoach);
 }
 
@@ -94,7 +106,7 @@ export async function listGymCoaches(
   { gymId, userId }: { gymId: string; userId: string },
 ): Promise<Page<GymCoach>> {
   await getOwnedGym(database, gymId, userId);
-  const items = await selectGymCoaches(database, config.publicBaseUrl, eq(gymCoaches.gymId, gymId));
+  const items = await selectGymCoaches(database, config.publicBaseUrl, { gymId });
   return { items, nextCursor: null };
 }
 
@@ -116,7 +128,7 @@ export function addCoachByName(
     );
     await transaction.insert(gymCoaches).values({ gymId, coachId, status: "active", createdAt });
     return getOnlyRow(
-      await selectGymCoaches(transaction, config.publicBaseUrl, matchCoachLink({ gymId, coachId })),
+      await selectGymCoaches(transaction, config.publicBaseUrl, { gymId, coachId }),
     );
   });
 }
@@ -137,9 +149,7 @@ export function renameCoach(
       .update(coaches)
       .set({ name, searchName: normalizeSearchText(name) })
       .where(eq(coaches.id, coach.id));
-    return getOnlyRow(
-      await selectGymCoaches(transaction, config.publicBaseUrl, matchCoachLink(link)),
-    );
+    return getOnlyRow(await selectGymCoaches(transaction, config.publicBaseUrl, link));
   });
 }
 

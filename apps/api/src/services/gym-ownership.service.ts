@@ -1,5 +1,6 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Queryable, Transaction } from "../db/database.js";
+import { definePreparedStatement } from "../db/prepared-statement.js";
 import { type GymRow, gyms } from "../db/schema/gyms.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
 import { lockGym } from "./gym-lock.service.js";
@@ -17,13 +18,20 @@ function assertOwner(gym: GymRow | undefined, userId: string): asserts gym is Gy
   }
 }
 
+const getGymRowStatement = definePreparedStatement((database) =>
+  database
+    .select()
+    .from(gyms)
+    .where(eq(gyms.id, sql.placeholder("gymId"))),
+);
+
 /** Authorizes a read: 404 when the gym does not exist, 403 when `userId` does not own it. */
 export async function getOwnedGym(
   database: Queryable,
   gymId: string,
   userId: string,
 ): Promise<GymRow> {
-  const [gym] = await database.select().from(gyms).where(eq(gyms.id, gymId));
+  const [gym] = await getGymRowStatement(database).execute({ gymId });
   assertOwner(gym, userId);
   return gym;
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
 import { castToJsonText } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
@@ -57,15 +57,21 @@ export async function findPublicGym(
   return json && JSON.parse(json);
 }
 
+const getGymsStatement = definePreparedStatement((database) => {
+  const gymIds = sql`${sql.placeholder("gymIds")}::uuid[]`;
+  return database
+    .select({ gym: buildGymJson(GYM_JSON_PLACEHOLDERS) })
+    .from(gyms)
+    .where(and(sql`${gyms.id} = any(${gymIds})`, isGymPublic))
+    .orderBy(sql`array_position(${gymIds}, ${gyms.id})`);
+});
+
 /** Returns the gyms in the order of `gymIds`, without those that are not public. */
 export async function getPublicGyms(
   dependencies: ServerDependencies,
   gymIds: readonly string[],
 ): Promise<Gym[]> {
-  const rows = await dependencies.database
-    .select({ gym: buildGymJson(getGymJsonValues(dependencies)) })
-    .from(gyms)
-    .where(and(inArray(gyms.id, gymIds), isGymPublic))
-    .orderBy(sql`array_position(${sql.param(gymIds)}, ${gyms.id})`);
+  const values = { gymIds, ...getGymJsonValues(dependencies) };
+  const rows = await getGymsStatement(dependencies.database).execute(values);
   return rows.map(({ gym }) => gym);
 }

@@ -1,8 +1,9 @@
-import { and, desc, eq, isNotNull, lt, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Queryable } from "../db/database.js";
 import { buildCoachSummaryFields, buildGymSummaryFields } from "../db/json/gym-json.js";
 import { buildJsonArray, buildJsonObject } from "../db/json/json-builders.js";
+import { definePreparedStatement } from "../db/prepared-statement.js";
 import { coaches } from "../db/schema/coaches.js";
 import { gyms } from "../db/schema/gyms.js";
 import { coachRatings, reviews } from "../db/schema/reviews.js";
@@ -16,12 +17,19 @@ import type { OwnCoachRating, OwnReview } from "../schemas/review.schema.js";
 
 const cursorSchema = z.tuple([z.int()]);
 
-async function findOwnReviews(
-  database: Queryable,
-  { publicBaseUrl, limit }: { publicBaseUrl: string; limit: number },
-  condition: SQL | undefined,
-): Promise<Page<OwnReview>> {
-  const rows = await database
+const { placeholder } = sql;
+
+const isByUser = eq(reviews.userId, placeholder("userId"));
+const REVIEW_CONDITIONS = {
+  oneReview: eq(reviews.id, placeholder("reviewId")),
+  firstPage: isByUser,
+  laterPage: and(isByUser, lt(reviews.sequenceNumber, placeholder("beforeSequenceNumber"))),
+};
+type ReviewVariant = keyof typeof REVIEW_CONDITIONS;
+
+const getOwnReviewsStatement = definePreparedStatement((database, variant: ReviewVariant) => {
+  const publicBaseUrl = placeholder("publicBaseUrl");
+  return database
     .select({
       id: reviews.id,
       gym: buildJsonObject(buildGymSummaryFields(publicBaseUrl), sql`where ${isGymPublic}`),
@@ -45,9 +53,20 @@ async function findOwnReviews(
     })
     .from(reviews)
     .innerJoin(gyms, eq(gyms.id, reviews.gymId))
-    .where(condition)
+    .where(REVIEW_CONDITIONS[variant])
     .orderBy(desc(reviews.sequenceNumber))
-    .limit(limit + 1);
+    .limit(placeholder("rowLimit"));
+});
+
+/** `values` fills the placeholders of the `variant`'s condition. */
+async function findOwnReviews(
+  database: Queryable,
+  { publicBaseUrl, limit }: { publicBaseUrl: string; limit: number },
+  variant: ReviewVariant,
+  values: Record<string, unknown>,
+): Promise<Page<OwnReview>> {
+  const statement = getOwnReviewsStatement(database, variant);
+  const rows = await statement.execute({ ...values, publicBaseUrl, rowLimit: limit + 1 });
   return buildPage(rows, limit, {
     getItem: ({ createdAt, sequenceNumber: _sequenceNumber, ...fields }) => ({
       ...fields,
@@ -64,11 +83,9 @@ export async function getOwnReview(
   reviewId: string,
   publicBaseUrl: string,
 ): Promise<OwnReview> {
-  const { items } = await findOwnReviews(
-    database,
-    { publicBaseUrl, limit: 1 },
-    eq(reviews.id, reviewId),
-  );
+  const { items } = await findOwnReviews(database, { publicBaseUrl, limit: 1 }, "oneReview", {
+    reviewId,
+  });
   const [review] = items;
   if (!review) throw createNotFoundError("review");
   return review;
@@ -83,6 +100,7 @@ export function listOwnReviews(
   return findOwnReviews(
     database,
     { publicBaseUrl: config.publicBaseUrl, limit },
-    and(eq(reviews.userId, userId), sortKey && lt(reviews.sequenceNumber, sortKey[0])),
+    sortKey ? "laterPage" : "firstPage",
+    { userId, beforeSequenceNumber: sortKey?.[0] },
   );
 }
