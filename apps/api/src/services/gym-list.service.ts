@@ -13,15 +13,15 @@ import { buildGymFields, CLASS_ORDER_WITHIN_DAY } from "../db/json/gym-json.js";
 import {
   buildJsonArray,
   buildJsonObject,
-  castToJsonText,
   type JsonFields,
+  selectJsonBytes,
 } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getCairoDate } from "../domain/cairo-time.js";
-import type { JsonText } from "../lib/json-text.js";
+import type { JsonBytes } from "../lib/json-bytes.js";
 import { decodeCursor, getNextCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { idSchema } from "../schemas/common.schema.js";
 import type { GymListItem, GymMarker, GymPage } from "../schemas/gym.schema.js";
@@ -67,7 +67,7 @@ const getListStatement = definePreparedStatement((database, variant: ListVariant
     .select({
       totalCount: sql<number>`total_count`,
       sortKeys: sql<[sortValue: number, id: string][]>`sort_keys`,
-      itemsJson: sql<JsonText<GymListItem[]>>`items_json`,
+      itemsJson: selectJsonBytes(sql<GymListItem[]>`items`),
     })
     .from(sql`(
       with matches as ${isMatchCostly ? sql`materialized` : sql`not materialized`} (
@@ -80,16 +80,16 @@ const getListStatement = definePreparedStatement((database, variant: ListVariant
       )
       select
         (select count(*)::int from matches) as total_count,
-        array(select json_build_array(sort_value, id) from page
-          order by sort_value desc, id desc) as sort_keys,
-        ${castToJsonText(items)} as items_json
+        array_to_json(array(select json_build_array(sort_value, id) from page
+          order by sort_value desc, id desc)) as sort_keys,
+        ${items} as items
     ) result`);
 });
 
 export async function listGyms(
   dependencies: ServerDependencies,
   query: GymListQuery,
-): Promise<JsonText<GymPage>> {
+): Promise<JsonBytes<GymPage>> {
   const { lat, lng, limit } = query;
   const order = lat === undefined ? "rating" : "distance";
   const cursor = decodeCursor(query.cursor, z.tuple([z.literal(order), z.number(), idSchema]));
@@ -109,7 +109,11 @@ export async function listGyms(
 
   const { itemsJson, sortKeys, totalCount } = getOnlyRow(rows);
   const nextCursor = getNextCursor(sortKeys, limit, (sortKey) => [order, ...sortKey]);
-  return `{"items":${itemsJson},"nextCursor":${JSON.stringify(nextCursor)},"totalCount":${totalCount}}`;
+  return Buffer.concat([
+    Buffer.from('{"items":'),
+    itemsJson,
+    Buffer.from(`,"nextCursor":${JSON.stringify(nextCursor)},"totalCount":${totalCount}}`),
+  ]);
 }
 
 const getMarkersStatement = definePreparedStatement((database, variant: FilterVariant) => {
@@ -119,14 +123,14 @@ const getMarkersStatement = definePreparedStatement((database, variant: FilterVa
   );
   const page = buildJsonObject<Page<GymMarker>>({ items, nextCursor: sql`null` });
   return database
-    .select({ json: castToJsonText(sql<Page<GymMarker>>`page`) })
+    .select({ json: selectJsonBytes(sql<Page<GymMarker>>`page`) })
     .from(sql`${page} result (page)`);
 });
 
 export async function listGymMarkers(
   { database, clock }: ServerDependencies,
   filters: GymFilters,
-): Promise<JsonText<Page<GymMarker>>> {
+): Promise<JsonBytes<Page<GymMarker>>> {
   const values = getFilterValues(filters, getCairoDate(clock.getCurrentTime()));
   return getOnlyRow(await getMarkersStatement(database, getFilterVariant(filters)).execute(values))
     .json;

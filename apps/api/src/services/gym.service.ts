@@ -1,13 +1,13 @@
 import { and, eq, sql } from "drizzle-orm";
 import { buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
-import { castToJsonText } from "../db/json/json-builders.js";
+import { selectJsonBytes } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { gyms } from "../db/schema/gyms.js";
 import { isGymPublic } from "../db/visibility.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getCairoDate } from "../domain/cairo-time.js";
 import { createNotFoundError } from "../lib/api-error.js";
-import type { JsonText } from "../lib/json-text.js";
+import type { JsonBytes } from "../lib/json-bytes.js";
 import type { Gym } from "../schemas/gym.schema.js";
 
 /** For prepared statements; `getGymJsonValues` fills them. */
@@ -25,7 +25,7 @@ export function getGymJsonValues({
 
 const getGymStatement = definePreparedStatement((database) =>
   database
-    .select({ json: castToJsonText(buildGymJson(GYM_JSON_PLACEHOLDERS)) })
+    .select({ json: selectJsonBytes(buildGymJson(GYM_JSON_PLACEHOLDERS)) })
     .from(gyms)
     .where(and(eq(gyms.id, sql.placeholder("gymId")), isGymPublic)),
 );
@@ -33,7 +33,7 @@ const getGymStatement = definePreparedStatement((database) =>
 async function findPublicGymJson(
   dependencies: ServerDependencies,
   gymId: string,
-): Promise<JsonText<Gym> | undefined> {
+): Promise<JsonBytes<Gym> | undefined> {
   const values = { gymId, ...getGymJsonValues(dependencies) };
   const [row] = await getGymStatement(dependencies.database).execute(values);
   return row?.json;
@@ -43,7 +43,7 @@ async function findPublicGymJson(
 export async function getPublicGymJson(
   dependencies: ServerDependencies,
   gymId: string,
-): Promise<JsonText<Gym>> {
+): Promise<JsonBytes<Gym>> {
   const json = await findPublicGymJson(dependencies, gymId);
   if (!json) throw createNotFoundError("gym");
   return json;
@@ -54,7 +54,7 @@ export async function findPublicGym(
   gymId: string,
 ): Promise<Gym | undefined> {
   const json = await findPublicGymJson(dependencies, gymId);
-  return json && JSON.parse(json);
+  return json && JSON.parse(json.toString());
 }
 
 const getGymsStatement = definePreparedStatement((database) => {

@@ -1,6 +1,6 @@
 import { type Placeholder, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { PHOTO_KEY_SUFFIXES, PHOTO_PATH } from "../../domain/photo-keys.js";
-import type { JsonText } from "../../lib/json-text.js";
+import type { JsonBytes } from "../../lib/json-bytes.js";
 import type { Photo } from "../../schemas/common.schema.js";
 
 /** One SQL expression for each property of `Value`, so that a missing field fails to compile. */
@@ -26,9 +26,15 @@ export function buildJsonArray<Item>(fields: JsonFields<Item>, clauses: SQL): SQ
   return sql`array_to_json(array(select item from ${selectFields(fields, clauses)} item))`;
 }
 
-/** Makes the driver return `json` unparsed, for a response that sends it as it is. */
-export function castToJsonText<Value>(json: SQL<Value>): SQL<JsonText<Value>> {
-  return sql`${json}::text`;
+/**
+ * Selects `json` unparsed, for a response that sends it as it is. The driver decodes every column
+ * to a string. Decoding and encoding again is seven times faster for base64 than for text that
+ * contains Arabic.
+ */
+export function selectJsonBytes<Value>(json: SQL<Value>): SQL<JsonBytes<Value>> {
+  return sql`encode(convert_to(${json}::text, 'UTF8'), 'base64')`.mapWith(
+    (base64: string): JsonBytes<Value> => Buffer.from(base64, "base64"),
+  );
 }
 
 /** The SQL counterpart of `buildPhoto`. */

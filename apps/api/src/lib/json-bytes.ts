@@ -1,8 +1,8 @@
 import type { Context, TypedResponse } from "hono";
 import { encodeTextBody } from "./text-body.js";
 
-/** The serialized JSON of a `Value`. The property exists only for the type checker. */
-export type JsonText<Value> = string & { readonly parsedValue?: Value };
+/** The JSON of a `Value` in UTF-8. The property exists only for the type checker. */
+export type JsonBytes<Value> = Buffer<ArrayBuffer> & { readonly parsedValue?: Value };
 
 type JsonResponse<Value> = Response & TypedResponse<Value, 200, "json">;
 
@@ -10,11 +10,11 @@ type JsonResponse<Value> = Response & TypedResponse<Value, 200, "json">;
  * Like `context.json`, for JSON that PostgreSQL has already serialized. Encoding it here spares
  * `encodeTextResponse` reading it back from the response's stream.
  */
-export async function sendJsonText<Value>(
+export function sendJsonBytes<Value>(
   context: Context,
-  json: JsonText<Value>,
-): Promise<JsonResponse<Value>> {
-  const { body, headers } = await encodeTextBody(context, Buffer.from(json));
+  json: JsonBytes<Value>,
+): JsonResponse<Value> {
+  const { body, headers } = encodeTextBody(context, json);
   context.header("Content-Type", "application/json");
   return context.newResponse(body, 200, headers) as JsonResponse<Value>;
 }
