@@ -162,7 +162,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   coverTile: { width: "100%", aspectRatio: 16 / 9, borderRadius: RADIUS.card },
   addTile: { borderWidth: 1.5, borderStyle: "dashed", borderColor: colors.accent },
-  toolbar: { padding: SPACING.xs, paddingStart: SPACING.md },
+  toolbar: { padding: SPACING.sm, paddingStart: SPACING.md },
   centered: { alignItems: "center", justifyContent: "center", gap: SPACING.xs },
   scrim: { flex: 1, backgroundColor: colors.scrim },
 }));

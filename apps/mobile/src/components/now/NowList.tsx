@@ -7,14 +7,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { NextPageStatus } from "@/components/ui/NextPageStatus";
 import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
-import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useFilters } from "@/hooks/filters/use-filters";
 import { useNowSections, type NowQuery } from "@/hooks/now/use-now-sections";
 import type { ScheduledClassesQuery } from "@/hooks/now/use-scheduled-classes";
 import { SPACING } from "@/theme/metrics";
 import type { ScheduledClass } from "@/types/api.generated";
 import { NoClassesState } from "./NoClassesState";
-import { ScheduledClassCard } from "./ScheduledClassCard";
+import { ScheduledClassCard, ScheduledClassesSkeleton } from "./ScheduledClassCard";
 
 type NowRow =
   | { id: string; type: "class"; scheduledClass: ScheduledClass }
@@ -31,7 +30,7 @@ export function NowList(): ReactNode {
       getItemType={(row) => row.type}
       onRefresh={nowQuery.refetch}
       ListEmptyComponent={
-        <QueryView query={nowQuery} skeleton={<RowsSkeleton hasParagraph />}>
+        <QueryView query={nowQuery} skeleton={<ScheduledClassesSkeleton />}>
           {() => <NoClassesState />}
         </QueryView>
       }

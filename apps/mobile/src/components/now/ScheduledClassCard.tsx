@@ -5,6 +5,7 @@ import { GymThumbnail } from "@/components/gym/GymThumbnail";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { ScalePressable } from "@/components/ui/ScalePressable";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { Column, Row } from "@/components/ui/Stack";
 import { Tag, TagGroup } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
@@ -13,6 +14,8 @@ import { countMinutesUntil } from "@/domain/now-sections";
 import { useAreaNames } from "@/hooks/area/use-governorates";
 import { useFormatters } from "@/i18n/use-formatters";
 import type { ScheduledClass } from "@/types/api.generated";
+
+const THUMBNAIL_SIZE = 72;
 
 interface ScheduledClassProps {
   scheduledClass: ScheduledClass;
@@ -35,7 +38,7 @@ export const ScheduledClassCard = memo(function ScheduledClassCard({
     >
       <Card>
         <Row gap="md" align="flex-start">
-          <GymThumbnail photo={gym.photo} sport={scheduledClass.sport} size={72} />
+          <GymThumbnail photo={gym.photo} sport={scheduledClass.sport} size={THUMBNAIL_SIZE} />
           <Column fill gap="xs">
             <Column>
               <Text variant="cardTitle" numberOfLines={2}>
@@ -84,6 +87,26 @@ function ClassTiming({ scheduledClass }: ScheduledClassProps): ReactNode {
             : t("now.startsIn", { duration: formatDuration(minutesUntilStart) })}
         </Text>
       </Row>
+    </Column>
+  );
+}
+
+export function ScheduledClassesSkeleton(): ReactNode {
+  return (
+    <Column gap="md">
+      {[0, 1, 2, 3].map((index) => (
+        <Card key={index}>
+          <Row gap="md">
+            <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+            <Column fill gap="sm">
+              <Skeleton width="60%" height={16} />
+              <Skeleton width="75%" height={12} />
+              <Skeleton width="30%" height={24} />
+            </Column>
+          </Row>
+          <Skeleton width="65%" height={14} />
+        </Card>
+      ))}
     </Column>
   );
 }

@@ -72,7 +72,6 @@ export function CoachGymSearchScreen({ navigation }: ScreenProps<"CoachGymSearch
         emptyState={
           <EmptyState
             icon="search-outline"
-            tone="neutral"
             title={t("coachProfile.search.emptyTitle")}
             message={t("coachProfile.search.emptyMessage")}
           />
