@@ -71,3 +71,17 @@ it.each([
     expect(scrollView.instance.scrollToEnd).toHaveBeenCalledTimes(scrollCount);
   },
 );
+
+it("hides an earlier toast when it opens", async () => {
+  const account = buildUser();
+  await renderApp({ api: createSignInApi(account), account });
+  await pressControl("Account", "tab");
+  await pressControl("Edit name");
+  await fillField("Display name", "Salma Adel");
+  await pressControl("Save");
+  const toast = await screen.findByText("Name saved");
+
+  await pressControl("Delete account");
+
+  expect(toast).not.toBeOnTheScreen();
+});

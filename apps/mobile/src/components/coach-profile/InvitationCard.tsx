@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Column, Row } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { useDependencies } from "@/context/dependencies-context";
 import { useToasts } from "@/context/toast-context";
 import { describeClaimableCoach } from "@/domain/coach-links";
 import { useAcceptInvitation, useDeclineInvitation } from "@/hooks/coach-profile/use-gym-coaches";
@@ -24,7 +25,8 @@ export function InvitationCard({ gymId, coach }: { gymId: string; coach: GymCoac
   const { t } = useTranslation();
   const { formatList } = useFormatters();
   const navigation = useNavigation();
-  const { showSuccess, showError } = useToasts();
+  const { showSuccess } = useToasts();
+  const { haptics } = useDependencies();
   const runConfirmedAction = useConfirmedAction();
   const acceptMutation = useAcceptInvitation(gymId, coach.id);
   const declineMutation = useDeclineInvitation(gymId, coach.id);
@@ -34,9 +36,10 @@ export function InvitationCard({ gymId, coach }: { gymId: string; coach: GymCoac
 
   function acceptInvitation(claimedCoachId: string | null): void {
     setCoachToMerge(null);
-    acceptMutation
-      .mutateAsync({ claimedCoachId })
-      .then(() => showSuccess(t("coachProfile.answer.accepted")), showError);
+    acceptMutation.mutateAsync({ claimedCoachId }).then(
+      () => showSuccess(t("coachProfile.answer.accepted")),
+      () => haptics.playOutcome("error"),
+    );
   }
 
   function declineInvitation(): Promise<void> {

@@ -81,7 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.input,
   },

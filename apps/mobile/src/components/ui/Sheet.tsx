@@ -11,6 +11,7 @@ import {
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useToasts } from "@/context/toast-context";
 import { useDiscardConfirmation } from "@/hooks/ui/use-discard-confirmation";
 import { useHardwareBack } from "@/hooks/ui/use-hardware-back";
 import { useIsOriginScreenVisible } from "@/hooks/ui/use-is-origin-screen-visible";
@@ -71,6 +72,10 @@ export function Sheet({ onClose, isFullHeight = false, children }: SheetProps): 
       orphanedModalRef.current = modal;
     };
   }, []);
+
+  // An earlier success message would cover the sheet's own fields and errors.
+  const { hideToast } = useToasts();
+  useEffect(() => hideToast(), [hideToast]);
 
   useHardwareBack(isVisible, requestClose);
 

@@ -34,6 +34,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         const message = typeof error === "string" ? error : translateError(error);
         setToast({ outcome: "error", message });
       },
+      hideToast: () => setToast(null),
     }),
     [translateError],
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ParseKeys } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import type { IconName } from "@/components/ui/Icon";
 import { useErrorTranslator } from "@/hooks/ui/use-error-translator";
 import type { ScanFailure } from "@/hooks/visit/use-visit-scan";
-import { ApiError } from "@/lib/api-error";
+import { ApiError, hasErrorCode } from "@/lib/api-error";
 import type { LocationFailureReason } from "@/lib/position-reading";
 import { ScanMessage, type ScanMessageContent } from "./ScanMessage";
 
@@ -69,14 +70,17 @@ export function ScanFailureMessage({
   const { t } = useTranslation();
   const content = useFailureContent(failure);
   const needsSettings = failure.source === "location" && failure.details.needsSettings;
+  const navigation = useNavigation();
+  const isOwner = "error" in failure && hasErrorCode(failure.error, "owner_cannot_review");
 
   return (
     <ScanMessage gymId={gymId} tone="warning" {...content}>
       {needsSettings && (
         <Button icon="settings-outline" label={t("common.openSettings")} onPress={onOpenSettings} />
       )}
+      {isOwner && <Button label={t("visit.backToGym")} onPress={navigation.goBack} />}
       <Button
-        variant={needsSettings ? "secondary" : "primary"}
+        variant={needsSettings || isOwner ? "secondary" : "primary"}
         label={t("common.retry")}
         onPress={onRetry}
       />
