@@ -10,11 +10,11 @@ type JsonResponse<Value> = Response & TypedResponse<Value, 200, "json">;
  * Like `context.json`, for JSON that PostgreSQL has already serialized. Encoding it here spares
  * `encodeTextResponse` reading it back from the response's stream.
  */
-export function sendJsonBytes<Value>(
+export async function sendJsonBytes<Value>(
   context: Context,
   json: JsonBytes<Value>,
-): JsonResponse<Value> {
-  const { body, headers } = encodeTextBody(context, json);
+): Promise<JsonResponse<Value>> {
+  const { body, headers } = await encodeTextBody(context, json);
   context.header("Content-Type", "application/json");
   return context.newResponse(body, 200, headers) as JsonResponse<Value>;
 }

@@ -8,7 +8,7 @@ const MAX_MEGAPIXELS = 50;
 sharp.cache(false);
 // With MALLOC_ARENA_MAX set, sharp would default to one thread per core for each photo.
 sharp.concurrency(1);
-/** sharp shares libuv's four threads with file access and DNS lookups, so it gets only two. */
+/** sharp shares libuv's four threads with compression and file reads, so it gets only two. */
 const encodingQueue = new PQueue({ concurrency: 2 });
 
 interface PhotoSize {

@@ -13,7 +13,7 @@ export const encodeTextResponse: MiddlewareHandler = async (context, next) => {
   const isText = TEXT_CONTENT_TYPE.test(headers.get("Content-Type") ?? "");
   if (status !== 200 || !isText || headers.has("ETag")) return;
 
-  const encoded = encodeTextBody(context, Buffer.from(await context.res.arrayBuffer()));
+  const encoded = await encodeTextBody(context, Buffer.from(await context.res.arrayBuffer()));
   for (const [name, value] of Object.entries(encoded.headers)) headers.append(name, value);
   // Without the reset, Hono merges the two responses through another stream.
   context.res = undefined;

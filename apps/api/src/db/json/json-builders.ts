@@ -28,7 +28,7 @@ export function buildJsonArray<Item>(fields: JsonFields<Item>, clauses: SQL): SQ
 
 /**
  * Selects `json` unparsed, for a response that sends it as it is. The driver decodes every column
- * to a string. Decoding and encoding again is seven times faster for base64 than for text that
+ * to a string. Decoding and encoding again is several times faster for base64 than for text that
  * contains Arabic.
  */
 export function selectJsonBytes<Value>(json: SQL<Value>): SQL<JsonBytes<Value>> {
