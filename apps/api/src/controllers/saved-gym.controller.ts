@@ -1,4 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
+import { sendJsonBytes } from "../lib/json-bytes.js";
 import type {
   listSavedGymIdsRoute,
   listSavedGymsRoute,
@@ -14,7 +15,8 @@ import {
 
 export const handleListSavedGyms: Controller<typeof listSavedGymsRoute> = async (context) => {
   const { dependencies, user } = context.var;
-  return context.json(await listSavedGyms(dependencies, user.id, context.req.valid("query")), 200);
+  const page = await listSavedGyms(dependencies, user.id, context.req.valid("query"));
+  return sendJsonBytes(context, page);
 };
 
 export const handleListSavedGymIds: Controller<typeof listSavedGymIdsRoute> = async (context) => {

@@ -21,7 +21,7 @@ import { gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getCairoDate } from "../domain/cairo-time.js";
-import type { JsonBytes } from "../lib/json-bytes.js";
+import { buildPageJson, type JsonBytes } from "../lib/json-bytes.js";
 import { decodeCursor, getNextCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { idSchema } from "../schemas/common.schema.js";
 import type { GymListItem, GymMarker, GymPage } from "../schemas/gym.schema.js";
@@ -109,11 +109,7 @@ export async function listGyms(
 
   const { itemsJson, sortKeys, totalCount } = getOnlyRow(rows);
   const nextCursor = getNextCursor(sortKeys, limit, (sortKey) => [order, ...sortKey]);
-  return Buffer.concat([
-    Buffer.from('{"items":'),
-    itemsJson,
-    Buffer.from(`,"nextCursor":${JSON.stringify(nextCursor)},"totalCount":${totalCount}}`),
-  ]);
+  return buildPageJson(itemsJson, { nextCursor, totalCount });
 }
 
 const getMarkersStatement = definePreparedStatement((database, variant: FilterVariant) => {

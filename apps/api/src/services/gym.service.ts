@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
-import { buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
-import { selectJsonBytes } from "../db/json/json-builders.js";
+import { getOnlyRow } from "../db/database.js";
+import { buildGymFields, buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
+import { buildJsonArray, selectJsonBytes } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { gyms } from "../db/schema/gyms.js";
 import { isGymPublic } from "../db/visibility.js";
@@ -59,19 +60,21 @@ export async function findPublicGym(
 
 const getGymsStatement = definePreparedStatement((database) => {
   const gymIds = sql`${sql.placeholder("gymIds")}::uuid[]`;
+  const items = buildJsonArray<Gym>(
+    buildGymFields(GYM_JSON_PLACEHOLDERS),
+    sql`from ${gyms} where ${gyms.id} = any(${gymIds}) and ${isGymPublic}
+      order by array_position(${gymIds}, ${gyms.id})`,
+  );
   return database
-    .select({ gym: buildGymJson(GYM_JSON_PLACEHOLDERS) })
-    .from(gyms)
-    .where(and(sql`${gyms.id} = any(${gymIds})`, isGymPublic))
-    .orderBy(sql`array_position(${gymIds}, ${gyms.id})`);
+    .select({ json: selectJsonBytes(sql<Gym[]>`items`) })
+    .from(sql`(select ${items} as items) result`);
 });
 
 /** Returns the gyms in the order of `gymIds`, without those that are not public. */
-export async function getPublicGyms(
+export async function getPublicGymsJson(
   dependencies: ServerDependencies,
   gymIds: readonly string[],
-): Promise<Gym[]> {
+): Promise<JsonBytes<Gym[]>> {
   const values = { gymIds, ...getGymJsonValues(dependencies) };
-  const rows = await getGymsStatement(dependencies.database).execute(values);
-  return rows.map(({ gym }) => gym);
+  return getOnlyRow(await getGymsStatement(dependencies.database).execute(values)).json;
 }

@@ -5,17 +5,18 @@ import { buildTimePaging } from "../db/time-cursor.js";
 import { isGymPublic } from "../db/visibility.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { createNotFoundError } from "../lib/api-error.js";
+import { buildPageJson, type JsonBytes } from "../lib/json-bytes.js";
 import { buildPage, type Page } from "../lib/pagination.js";
 import type { PageQuery } from "../schemas/common.schema.js";
 import type { Gym } from "../schemas/gym.schema.js";
-import { getPublicGyms } from "./gym.service.js";
+import { getPublicGymsJson } from "./gym.service.js";
 
 /** Returns the public gyms that the user saved, most recently saved first. */
 export async function listSavedGyms(
   dependencies: ServerDependencies,
   userId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<Gym>> {
+): Promise<JsonBytes<Page<Gym>>> {
   const { isAfterCursor, order } = buildTimePaging(
     { time: savedGyms.createdAt, id: savedGyms.gymId, direction: "desc" },
     cursor,
@@ -31,7 +32,7 @@ export async function listSavedGyms(
     getItem: (row) => row.gymId,
     getSortKey: (row) => [row.createdAt.getTime(), row.gymId],
   });
-  return { items: await getPublicGyms(dependencies, gymIds), nextCursor };
+  return buildPageJson(await getPublicGymsJson(dependencies, gymIds), { nextCursor });
 }
 
 export async function listSavedGymIds(

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { buildPhoto } from "../../src/domain/photo-keys.js";
 import { gymPageSchema, gymSchema } from "../../src/schemas/gym.schema.js";
-import { getPublicGyms } from "../../src/services/gym.service.js";
+import { getPublicGymsJson } from "../../src/services/gym.service.js";
 import { getIds } from "../support/pages.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
@@ -146,7 +146,7 @@ describe("GET /gyms/:id", () => {
   });
 });
 
-describe("getPublicGyms", () => {
+describe("getPublicGymsJson", () => {
   it("keeps the order of gymIds and leaves out a hidden gym", async () => {
     const [first, second, hidden] = [
       await createGym(),
@@ -154,8 +154,8 @@ describe("getPublicGyms", () => {
       await createGym({ status: "hidden" }),
     ];
 
-    const gyms = await getPublicGyms(dependencies, getIds([second, hidden, first]));
+    const json = await getPublicGymsJson(dependencies, getIds([second, hidden, first]));
 
-    expect(getIds(gyms)).toEqual([second.id, first.id]);
+    expect(getIds(JSON.parse(json.toString()))).toEqual([second.id, first.id]);
   });
 });
