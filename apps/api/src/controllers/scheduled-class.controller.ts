@@ -1,4 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
+import { sendJsonBytes } from "../lib/json-bytes.js";
 import type { listScheduledClassesRoute } from "../routes/scheduled-class.routes.js";
 import { listScheduledClasses } from "../services/scheduled-class.service.js";
 
@@ -6,5 +7,5 @@ export const handleListScheduledClasses: Controller<typeof listScheduledClassesR
   context,
 ) => {
   const page = await listScheduledClasses(context.var.dependencies, context.req.valid("query"));
-  return context.json(page, 200);
+  return sendJsonBytes(context, page);
 };

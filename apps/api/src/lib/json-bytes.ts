@@ -7,6 +7,12 @@ export type JsonBytes<Value> = Buffer<ArrayBuffer> & { readonly parsedValue?: Va
 
 type JsonResponse<Value> = Response & TypedResponse<Value, 200, "json">;
 
+export function joinJsonArray<Item>(items: readonly JsonBytes<Item>[]): JsonBytes<Item[]> {
+  const comma = Buffer.from(",");
+  const separatedItems = items.flatMap((item) => [comma, item]).slice(1);
+  return Buffer.concat([Buffer.from("["), ...separatedItems, Buffer.from("]")]);
+}
+
 /** Serializes a page around `items` without parsing them. */
 export function buildPageJson<Item, Fields extends Omit<Page<Item>, "items">>(
   items: JsonBytes<Item[]>,

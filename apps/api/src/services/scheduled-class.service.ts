@@ -10,13 +10,14 @@ import {
   matchGymAreaAndName,
 } from "../db/gym-filter.js";
 import { buildGymSummaryJson, CLASS_SESSION_FIELDS } from "../db/json/gym-json.js";
-import { buildJsonObject } from "../db/json/json-builders.js";
+import { buildJsonObject, selectJsonBytes } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { coaches } from "../db/schema/coaches.js";
 import { gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { addDaysToDate } from "../domain/cairo-time.js";
+import { buildPageJson, type JsonBytes, joinJsonArray } from "../lib/json-bytes.js";
 import { buildPage, decodeCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { dateSchema, idSchema } from "../schemas/common.schema.js";
 import type { ScheduledClass, ScheduledClassQuery } from "../schemas/scheduled-class.schema.js";
@@ -28,16 +29,15 @@ const cursorSchema = z.tuple([dateSchema, z.int().min(0).max(minutesInDay), idSc
 const getDayStatement = definePreparedStatement(
   (database, variant: FilterVariant & Pick<ScheduledClassQuery, "orderBy">) => {
     const sortColumn = classSessions[variant.orderBy];
+    const item = buildJsonObject<ScheduledClass>({
+      ...CLASS_SESSION_FIELDS,
+      date: classSessionDate,
+      coachName: sql`(select ${coaches.name} from ${coaches}
+        where ${coaches.id} = ${classSessions.coachId})`,
+      gym: buildGymSummaryJson(placeholder("publicBaseUrl")),
+    });
     return database
-      .select({
-        item: buildJsonObject<ScheduledClass>({
-          ...CLASS_SESSION_FIELDS,
-          date: classSessionDate,
-          coachName: sql`(select ${coaches.name} from ${coaches}
-            where ${coaches.id} = ${classSessions.coachId})`,
-          gym: buildGymSummaryJson(placeholder("publicBaseUrl")),
-        }),
-      })
+      .select({ id: classSessions.id, sortMin: sortColumn, json: selectJsonBytes(item) })
       .from(classSessions)
       .innerJoin(gyms, eq(gyms.id, classSessions.gymId))
       .where(
@@ -60,7 +60,7 @@ const getDayStatement = definePreparedStatement(
 export async function listScheduledClasses(
   { database, config }: ServerDependencies,
   query: ScheduledClassQuery,
-): Promise<Page<ScheduledClass>> {
+): Promise<JsonBytes<Page<ScheduledClass>>> {
   const { orderBy, limit, windowStartMin, windowEndMin } = query;
   const [afterDate, afterMin, afterId] = decodeCursor(query.cursor, cursorSchema) ?? [
     query.date,
@@ -68,7 +68,7 @@ export async function listScheduledClasses(
     NIL_ID,
   ];
   const statement = getDayStatement(database, { ...getFilterVariant(query), orderBy });
-  const rows: { item: ScheduledClass }[] = [];
+  const rows: { date: string; sortMin: number; id: string; json: JsonBytes<ScheduledClass> }[] = [];
 
   for (const dayOffset of windowEndMin > minutesInDay ? [0, 1] : [0]) {
     const date = addDaysToDate(query.date, dayOffset);
@@ -84,11 +84,12 @@ export async function listScheduledClasses(
       afterId,
       rowLimit: limit + 1 - rows.length,
     });
-    rows.push(...dayRows);
+    rows.push(...dayRows.map((row) => ({ ...row, date })));
   }
 
-  return buildPage(rows, limit, {
-    getItem: ({ item }) => item,
-    getSortKey: ({ item }) => [item.date, item[orderBy], item.id],
+  const { items, nextCursor } = buildPage(rows, limit, {
+    getItem: (row) => row.json,
+    getSortKey: (row) => [row.date, row.sortMin, row.id],
   });
+  return buildPageJson(joinJsonArray(items), { nextCursor });
 }
