@@ -5,6 +5,7 @@ import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
 import { nativeDateTimePickers } from "@/adapters/native/native-date-time-pickers";
 import { ConfirmationProvider } from "@/components/ui/ConfirmationProvider";
+import { ToastProvider } from "@/components/ui/ToastProvider";
 import { DependenciesContext } from "@/context/dependencies-context";
 import { createI18n } from "@/i18n/create-i18n";
 import { createFakeDependencies } from "../../fakes/fake-dependencies";
@@ -82,7 +83,9 @@ describe("on iOS", () => {
     return (
       <DependenciesContext value={createFakeDependencies()}>
         <I18nextProvider i18n={createI18n("en")}>
-          <ConfirmationProvider>{children}</ConfirmationProvider>
+          <ToastProvider>
+            <ConfirmationProvider>{children}</ConfirmationProvider>
+          </ToastProvider>
         </I18nextProvider>
       </DependenciesContext>
     );
