@@ -1,23 +1,38 @@
-import { hash } from "node:crypto";
 import { promisify } from "node:util";
-import { gzip } from "node:zlib";
+import { brotliCompress, constants, crc32, gzip } from "node:zlib";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
 
+type Bytes = Buffer<ArrayBuffer>;
+
 const MIN_COMPRESSED_BYTES = 1024;
-/** For a page of gyms: 12% more bytes than the default level 6, in less than half the time. */
-const GZIP_LEVEL = 3;
 
-const compressBytes = promisify(gzip);
+const compressWithBrotli = promisify(brotliCompress);
+const compressWithGzip = promisify(gzip);
 
-/** Compresses `bytes` if the request accepts gzip, and returns the headers to send, with an ETag. */
+/**
+ * In order of preference. At these levels both reduce a page of gyms to the same size, and Brotli
+ * takes less than half the time.
+ */
+const ENCODINGS: { name: string; compressBytes(bytes: Bytes): Promise<Bytes> }[] = [
+  {
+    name: "br",
+    compressBytes: (bytes) =>
+      compressWithBrotli(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),
+  },
+  { name: "gzip", compressBytes: (bytes) => compressWithGzip(bytes, { level: 3 }) },
+];
+
+/** Compresses `bytes` if the request allows it, and returns the headers to send, with an ETag. */
 export async function encodeTextBody(
   context: Context,
-  bytes: Buffer<ArrayBuffer>,
-): Promise<{ body: Buffer<ArrayBuffer>; headers: Record<string, string> }> {
-  const headers = { ETag: `W/"${hash("sha1", bytes)}"`, Vary: "Accept-Encoding" };
-  const encoding = accepts(context, { header: "Accept-Encoding", supports: ["gzip"], default: "" });
-  if (encoding !== "gzip" || bytes.length < MIN_COMPRESSED_BYTES) return { body: bytes, headers };
-  const body = await compressBytes(bytes, { level: GZIP_LEVEL });
-  return { body, headers: { ...headers, "Content-Encoding": encoding } };
+  bytes: Bytes,
+): Promise<{ body: Bytes; headers: Record<string, string> }> {
+  const headers = { ETag: `W/"${bytes.length}-${crc32(bytes)}"`, Vary: "Accept-Encoding" };
+  const encoding = ENCODINGS.find(({ name }) =>
+    accepts(context, { header: "Accept-Encoding", supports: [name], default: "" }),
+  );
+  if (!encoding || bytes.length < MIN_COMPRESSED_BYTES) return { body: bytes, headers };
+  const body = await encoding.compressBytes(bytes);
+  return { body, headers: { ...headers, "Content-Encoding": encoding.name } };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { gunzipSync } from "node:zlib";
+import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { sql } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { setUpTestApp } from "../support/set-up-test-app.js";
@@ -75,23 +75,28 @@ describe("logs", () => {
 });
 
 describe("caching and compression", () => {
-  it("compresses a gym for a client that accepts gzip", async () => {
+  it.each([
+    ["zstd, br, gzip", "br", brotliDecompressSync],
+    ["gzip, deflate, br", "br", brotliDecompressSync],
+    ["gzip", "gzip", gunzipSync],
+    ["br;q=0, gzip", "gzip", gunzipSync],
+  ])("answers Accept-Encoding: %s with %s", async (value, encoding, decompressBytes) => {
     const gym = await createGym({ description: "ملاكمة ".repeat(200).trim() });
 
-    const response = await client.get(`/gyms/${gym.id}`, {
-      headers: { "Accept-Encoding": "br, gzip" },
-    });
+    const response = await client.get(`/gyms/${gym.id}`, { headers: { "Accept-Encoding": value } });
 
-    expect(response.headers.get("Content-Encoding")).toBe("gzip");
+    expect(response.headers.get("Content-Encoding")).toBe(encoding);
     expect(response.headers.get("Vary")).toContain("Accept-Encoding");
-    expect(JSON.parse(gunzipSync(response.bytes).toString()).description).toBe(gym.description);
+    expect(JSON.parse(String(decompressBytes(response.bytes))).description).toBe(gym.description);
   });
 
-  it("compresses a response that JavaScript serialized, and keeps its Content-Type", async () => {
-    const response = await client.get("/governorates", { headers: { "Accept-Encoding": "gzip" } });
+  it.each(["/governorates", "/openapi.json"])("compresses %s as JSON", async (path) => {
+    const { text } = await client.get(path);
+
+    const response = await client.get(path, { headers: { "Accept-Encoding": "gzip" } });
 
     expect(response.headers.get("Content-Type")).toBe("application/json");
-    expect(JSON.parse(gunzipSync(response.bytes).toString()).items).toHaveLength(27);
+    expect(String(gunzipSync(response.bytes))).toBe(text);
   });
 
   it.each(["identity", "gzip;q=0"])("does not compress for Accept-Encoding: %s", async (value) => {
