@@ -21,6 +21,12 @@ export const PLANNER_OPTIONS: string = [
 
 const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
+/**
+ * Enough to keep one Node process busy. With more, queries compete for PostgreSQL's cores, and the
+ * slowest ones take several times longer.
+ */
+const POOL_SIZE = 6;
+
 /** Longer than a statement may run, and than the pool keeps an idle connection (10 s). */
 const SOCKET_TIMEOUT_MS = 12_000;
 
@@ -39,6 +45,7 @@ function createSocket(): Socket {
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: POOL_SIZE,
     // Together these answer 503 before the phone app's 15 s timeout.
     connectionTimeoutMillis: 5000,
     statement_timeout: 8000,

@@ -1,6 +1,8 @@
 import { createHmac, randomInt } from "node:crypto";
-import { addMinutes, addSeconds, differenceInSeconds } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { addSeconds } from "date-fns/addSeconds";
 import { secondsInDay, secondsInHour } from "date-fns/constants";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { and, desc, eq, gt, inArray, isNull, lt, sql } from "drizzle-orm";
 import { getOnlyRow, runTransaction } from "../db/database.js";
 import { type CodePurpose, signInCodes } from "../db/schema/auth.js";
