@@ -1,5 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
-import { sendJsonBytes } from "../lib/json-bytes.js";
+import { sendJsonBytes } from "../lib/encoded-response.js";
 import type { getGymRoute, listGymMarkersRoute, listGymsRoute } from "../routes/gym.routes.js";
 import { getPublicGymJson } from "../services/gym.service.js";
 import { listGymMarkers, listGyms } from "../services/gym-list.service.js";

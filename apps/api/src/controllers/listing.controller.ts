@@ -1,4 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
+import { sendJson } from "../lib/encoded-response.js";
 import type {
   createGymRoute,
   deleteGymRoute,
@@ -14,13 +15,13 @@ import { suggestPin } from "../services/pin-suggestion.service.js";
 
 export const handleListListings: Controller<typeof listListingsRoute> = async (context) => {
   const { dependencies, user } = context.var;
-  return context.json({ items: await getListings(dependencies, user.id), nextCursor: null }, 200);
+  return sendJson(context, { items: await getListings(dependencies, user.id), nextCursor: null });
 };
 
 export const handleGetListing: Controller<typeof getListingRoute> = async (context) => {
   const { dependencies, user } = context.var;
   const { id } = context.req.valid("param");
-  return context.json(await getListing(dependencies, id, user.id), 200);
+  return sendJson(context, await getListing(dependencies, id, user.id));
 };
 
 export const handleCreateGym: Controller<typeof createGymRoute> = async (context) => {

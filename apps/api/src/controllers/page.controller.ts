@@ -5,6 +5,7 @@ import type { Handler } from "hono";
 import { getCairoDate } from "../domain/cairo-time.js";
 import type { Locale } from "../domain/enums.js";
 import type { AppEnv } from "../lib/app-types.js";
+import { sendHtml } from "../lib/encoded-response.js";
 import { getPageLocale } from "../middlewares/page.js";
 import { type LegalText, renderLegalPage } from "../pages/legal/legal-page.js";
 import { renderGymNotFoundPage, renderSharePage } from "../pages/share/share-page.js";
@@ -20,7 +21,7 @@ export const handleGetSharePage: Handler<AppEnv> = async (context) => {
 
   const today = getCairoDate(dependencies.clock.getCurrentTime());
   const { publicBaseUrl } = dependencies.config;
-  return context.html(renderSharePage(gym, { locale, publicBaseUrl, today }));
+  return sendHtml(context, await renderSharePage(gym, { locale, publicBaseUrl, today }));
 };
 
 export function createLegalPageHandler(texts: Record<Locale, LegalText>): Handler<AppEnv> {

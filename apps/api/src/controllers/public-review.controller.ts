@@ -1,4 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
+import { sendJson } from "../lib/encoded-response.js";
 import type { listCoachReviewsRoute, listGymReviewsRoute } from "../routes/public-review.routes.js";
 import { listCoachReviews, listGymReviews } from "../services/public-review.service.js";
 
@@ -6,12 +7,12 @@ export const handleListGymReviews: Controller<typeof listGymReviewsRoute> = asyn
   const { dependencies, user } = context.var;
   const query = { ...context.req.valid("query"), viewerId: user?.id };
   const page = await listGymReviews(dependencies, context.req.valid("param").id, query);
-  return context.json(page, 200);
+  return sendJson(context, page);
 };
 
 export const handleListCoachReviews: Controller<typeof listCoachReviewsRoute> = async (context) => {
   const { dependencies, user } = context.var;
   const query = { ...context.req.valid("query"), viewerId: user?.id };
   const page = await listCoachReviews(dependencies, context.req.valid("param").id, query);
-  return context.json(page, 200);
+  return sendJson(context, page);
 };

@@ -1,5 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
-import { sendJsonBytes } from "../lib/json-bytes.js";
+import { sendJsonBytes } from "../lib/encoded-response.js";
 import type {
   listSavedGymIdsRoute,
   listSavedGymsRoute,

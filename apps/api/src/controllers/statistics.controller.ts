@@ -1,4 +1,5 @@
 import type { Controller } from "../lib/app-types.js";
+import { sendJson } from "../lib/encoded-response.js";
 import type { getGymStatisticsRoute } from "../routes/statistics.routes.js";
 import { getGymStatistics } from "../services/statistics.service.js";
 
@@ -7,5 +8,5 @@ export const handleGetGymStatistics: Controller<typeof getGymStatisticsRoute> = 
   const { id } = context.req.valid("param");
   const { dayCount } = context.req.valid("query");
   const statistics = await getGymStatistics(dependencies, { gymId: id, userId: user.id, dayCount });
-  return context.json(statistics, 200);
+  return sendJson(context, statistics);
 };

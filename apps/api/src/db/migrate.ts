@@ -15,6 +15,9 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     // Drizzle's migrator takes no lock. Closing the connection releases this one.
     await client.query("select pg_advisory_lock(hashtext('gawla_migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    // A migration that rewrites a table discards its visibility map, which index-only scans need,
+    // and a rewrite does not trigger autovacuum.
+    await client.query("vacuum analyze");
   } finally {
     await client.end();
   }

@@ -13,17 +13,24 @@ interface TimeOrder {
   direction: "asc" | "desc";
 }
 
+/** Returns the sort key `[epoch milliseconds, id]` of `cursor` as query parameters. */
+export function decodeTimeCursor(
+  cursor: string | undefined,
+): { afterTime: string; afterId: string } | undefined {
+  const sortKey = decodeCursor(cursor, cursorSchema);
+  return sortKey && { afterTime: new Date(sortKey[0]).toISOString(), afterId: sortKey[1] };
+}
+
 /** The clauses of a list whose sort key is `[epoch milliseconds, id]`. */
 export function buildTimePaging(
   { time, id, direction }: TimeOrder,
   cursor: string | undefined,
 ): { isAfterCursor: SQL | undefined; order: SQL } {
-  const sortKey = decodeCursor(cursor, cursorSchema);
+  const sortKey = decodeTimeCursor(cursor);
   const operator = direction === "asc" ? sql`>` : sql`<`;
   return {
     isAfterCursor:
-      sortKey &&
-      sql`(${time}, ${id}) ${operator} (${new Date(sortKey[0]).toISOString()}, ${sortKey[1]})`,
+      sortKey && sql`(${time}, ${id}) ${operator} (${sortKey.afterTime}, ${sortKey.afterId})`,
     order: sql`${time} ${sql.raw(direction)}, ${id} ${sql.raw(direction)}`,
   };
 }

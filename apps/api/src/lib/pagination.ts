@@ -30,23 +30,14 @@ export function decodeCursor<Key>(
 }
 
 /** `rows` come from a query limited to `limit + 1`: the extra row shows that a next page exists. */
-export function getNextCursor<Row>(
-  rows: readonly Row[],
-  limit: number,
-  getSortKey: (row: Row) => SortKey,
-): string | null {
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return lastRow === undefined ? null : encodeCursor(getSortKey(lastRow));
-}
-
-/** `rows` come from a query limited to `limit + 1`. */
 export function buildPage<Row, Item>(
   rows: readonly Row[],
   limit: number,
   { getItem, getSortKey }: { getItem: (row: Row) => Item; getSortKey: (row: Row) => SortKey },
 ): Page<Item> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(getItem),
-    nextCursor: getNextCursor(rows, limit, getSortKey),
+    nextCursor: lastRow === undefined ? null : encodeCursor(getSortKey(lastRow)),
   };
 }

@@ -1,7 +1,10 @@
 import { eq } from "drizzle-orm";
 import type { Queryable } from "../db/database.js";
-import { CLASS_SESSION_FIELDS } from "../db/json/gym-json.js";
-import { type ClassSessionRow, classSessions } from "../db/schema/timetables.js";
+import {
+  CLASS_SESSION_FIELDS,
+  type ClassSessionRow,
+  classSessions,
+} from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
 import type {

@@ -22,7 +22,7 @@ import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getCairoDate } from "../domain/cairo-time.js";
 import { buildPageJson, type JsonBytes } from "../lib/json-bytes.js";
-import { decodeCursor, getNextCursor, NIL_ID, type Page } from "../lib/pagination.js";
+import { buildPage, decodeCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { idSchema } from "../schemas/common.schema.js";
 import type { GymListItem, GymMarker, GymPage } from "../schemas/gym.schema.js";
 import type { GymFilters, GymListQuery } from "../schemas/gym-filter.schema.js";
@@ -34,11 +34,15 @@ interface ListVariant extends FilterVariant {
   order: "rating" | "distance";
 }
 
-/** The haversine distance from the visitor, on a sphere with a diameter of 12,742 km. */
-const distanceM = sql`round(12742000 * asin(least(1, sqrt(
-  sin(radians(${gyms.lat} - ${placeholder("lat")}) / 2) ^ 2
-  + cos(radians(${gyms.lat})) * cos(radians(${placeholder("lat")}))
-    * sin(radians(${gyms.lng} - ${placeholder("lng")}) / 2) ^ 2))))`;
+// As subqueries, these are evaluated once and not for each gym.
+const visitorLatSine = sql`(select sin(radians(${placeholder("lat")})))`;
+const visitorLatCosine = sql`(select cos(radians(${placeholder("lat")})))`;
+
+/** The distance from the visitor by the spherical law of cosines, with a radius of 6,371 km. */
+const distanceM = sql`round(6371000 * acos(greatest(-1, least(1,
+  sin(radians(${gyms.lat})) * ${visitorLatSine}
+  + cos(radians(${gyms.lat})) * ${visitorLatCosine}
+    * cos(radians(${gyms.lng} - ${placeholder("lng")}))))))`;
 
 /** The highest value comes first in either order. */
 const SORT_VALUES = { rating: gyms.ratingScore, distance: sql`-${distanceM}` };
@@ -54,20 +58,22 @@ function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
   };
 }
 
+/** Returns one row for each gym. An empty page has one row, with `totalCount` and a null `id`. */
 const getListStatement = definePreparedStatement((database, variant: ListVariant) => {
   // Distances, and a filter that reads other tables, are computed once. A cheaper match runs again
-  // for the page, where it can follow the rating index and stop after `limit` rows.
+  // for the page, where it can follow the rating index and stop after `rowLimit` rows.
   const isMatchCostly = variant.hasClassFilter || variant.hasQuery || variant.order === "distance";
-  const items = buildJsonArray(
+  // The last of `rowLimit` rows only shows that a next page exists, so it needs no JSON.
+  const item = buildJsonObject<GymListItem>(
     buildListItemFields(variant),
-    sql`from page join ${gyms} on ${gyms.id} = page.id
-      order by sort_value desc, page.id desc limit ${placeholder("limit")}`,
+    sql`from ${gyms} where ${gyms.id} = result.id and row_number < ${placeholder("rowLimit")}`,
   );
   return database
     .select({
       totalCount: sql<number>`total_count`,
-      sortKeys: sql<[sortValue: number, id: string][]>`sort_keys`,
-      itemsJson: selectJsonBytes(sql<GymListItem[]>`items`),
+      sortValue: sql<number>`sort_value`,
+      id: sql<string>`id`,
+      json: selectJsonBytes(item),
     })
     .from(sql`(
       with matches as ${isMatchCostly ? sql`materialized` : sql`not materialized`} (
@@ -76,14 +82,12 @@ const getListStatement = definePreparedStatement((database, variant: ListVariant
       ), page as (
         select * from matches
         where (sort_value, id) < (${placeholder("afterSortValue")}, ${placeholder("afterId")})
-        order by sort_value desc, id desc limit ${placeholder("limit")} + 1
+        order by sort_value desc, id desc limit ${placeholder("rowLimit")}
       )
-      select
-        (select count(*)::int from matches) as total_count,
-        array_to_json(array(select json_build_array(sort_value, id) from page
-          order by sort_value desc, id desc)) as sort_keys,
-        ${items} as items
-    ) result`);
+      select *, row_number() over (order by sort_value desc, id desc)
+      from (select count(*)::int as total_count from matches) total left join page on true
+    ) result`)
+    .orderBy(sql`sort_value desc, id desc`);
 });
 
 export async function listGyms(
@@ -104,12 +108,15 @@ export async function listGyms(
     lng,
     afterSortValue,
     afterId,
-    limit,
+    rowLimit: limit + 1,
   });
 
-  const { itemsJson, sortKeys, totalCount } = getOnlyRow(rows);
-  const nextCursor = getNextCursor(sortKeys, limit, (sortKey) => [order, ...sortKey]);
-  return buildPageJson(itemsJson, { nextCursor, totalCount });
+  const gymRows = rows.filter((row) => row.id !== null);
+  const { items, nextCursor } = buildPage(gymRows, limit, {
+    getItem: (row) => row.json,
+    getSortKey: (row) => [order, row.sortValue, row.id],
+  });
+  return buildPageJson(items, { nextCursor, totalCount: rows[0]?.totalCount ?? 0 });
 }
 
 const getMarkersStatement = definePreparedStatement((database, variant: FilterVariant) => {

@@ -1,7 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
-import { getOnlyRow } from "../db/database.js";
-import { buildGymFields, buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
-import { buildJsonArray, selectJsonBytes } from "../db/json/json-builders.js";
+import { buildGymJson, type GymJsonOptions } from "../db/json/gym-json.js";
+import { selectJsonBytes } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { gyms } from "../db/schema/gyms.js";
 import { isGymPublic } from "../db/visibility.js";
@@ -56,25 +55,4 @@ export async function findPublicGym(
 ): Promise<Gym | undefined> {
   const json = await findPublicGymJson(dependencies, gymId);
   return json && JSON.parse(json.toString());
-}
-
-const getGymsStatement = definePreparedStatement((database) => {
-  const gymIds = sql`${sql.placeholder("gymIds")}::uuid[]`;
-  const items = buildJsonArray<Gym>(
-    buildGymFields(GYM_JSON_PLACEHOLDERS),
-    sql`from ${gyms} where ${gyms.id} = any(${gymIds}) and ${isGymPublic}
-      order by array_position(${gymIds}, ${gyms.id})`,
-  );
-  return database
-    .select({ json: selectJsonBytes(sql<Gym[]>`items`) })
-    .from(sql`(select ${items} as items) result`);
-});
-
-/** Returns the gyms in the order of `gymIds`, without those that are not public. */
-export async function getPublicGymsJson(
-  dependencies: ServerDependencies,
-  gymIds: readonly string[],
-): Promise<JsonBytes<Gym[]>> {
-  const values = { gymIds, ...getGymJsonValues(dependencies) };
-  return getOnlyRow(await getGymsStatement(dependencies.database).execute(values)).json;
 }

@@ -1,5 +1,6 @@
 import { and, desc, eq, isNotNull, or, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
+import { definePreparedStatement } from "../db/prepared-statement.js";
 import { coaches } from "../db/schema/coaches.js";
 import { gyms } from "../db/schema/gyms.js";
 import { blocks } from "../db/schema/moderation.js";
@@ -22,6 +23,8 @@ interface ReviewQuery extends PageQuery {
   viewerId: string | undefined;
 }
 
+const { placeholder } = sql;
+
 const cursorSchema = z.tuple([visitMonthSchema, z.int()]);
 
 const NEWEST_FIRST = [desc(reviews.visitMonth), desc(reviews.sequenceNumber)];
@@ -34,15 +37,24 @@ const SHARED_FIELDS = {
   sequenceNumber: reviews.sequenceNumber,
 };
 
-/** Selects the reviews after `cursor` whose author the viewer has not blocked. */
-function matchReviewQuery({ cursor, viewerId }: ReviewQuery, secret: string): SQL | undefined {
-  const sortKey = decodeCursor(cursor && decryptCursor(secret, cursor), cursorSchema);
+/** Selects the reviews after the cursor whose author the viewer has not blocked. */
+function matchReviewQuery(hasCursor: boolean): SQL | undefined {
+  const isAfterCursor = sql`(${reviews.visitMonth}, ${reviews.sequenceNumber})
+    < (${placeholder("afterVisitMonth")}, ${placeholder("afterSequenceNumber")})`;
   const isNotBlocked = sql`not exists (select from ${blocks}
-    where ${blocks.blockerId} = ${viewerId} and ${blocks.blockedUserId} = ${reviews.userId})`;
-  return and(
-    sortKey && sql`(${reviews.visitMonth}, ${reviews.sequenceNumber}) < ${sortKey}`,
-    viewerId ? isNotBlocked : undefined,
-  );
+    where ${blocks.blockerId} = ${placeholder("viewerId")}
+      and ${blocks.blockedUserId} = ${reviews.userId})`;
+  return and(hasCursor ? isAfterCursor : undefined, isNotBlocked);
+}
+
+/** Fills the placeholders of `matchReviewQuery`, and `rowLimit`. A null `viewerId` equals no id. */
+function getReviewQueryValues(
+  { cursor, limit, viewerId }: ReviewQuery,
+  secret: string,
+): Record<string, unknown> {
+  const [afterVisitMonth, afterSequenceNumber] =
+    decodeCursor(cursor && decryptCursor(secret, cursor), cursorSchema) ?? [];
+  return { afterVisitMonth, afterSequenceNumber, viewerId: viewerId ?? null, rowLimit: limit + 1 };
 }
 
 /** `sequenceNumber` counts all reviews in the country, so it would reveal the day of a review. */
@@ -58,39 +70,51 @@ function buildReviewPage<Row extends { visitMonth: string; sequenceNumber: numbe
   return { items, nextCursor: nextCursor && encryptCursor(secret, nextCursor) };
 }
 
+const getReadableGymStatement = definePreparedStatement((database) =>
+  database
+    .select({ id: gyms.id })
+    .from(gyms)
+    .where(
+      and(
+        eq(gyms.id, placeholder("gymId")),
+        or(isGymPublic, eq(gyms.ownerId, placeholder("viewerId"))),
+      ),
+    ),
+);
+
+const getGymReviewsStatement = definePreparedStatement((database, hasCursor: boolean) =>
+  database
+    .select({ id: reviews.id, rating: reviews.rating, reply: reviews.reply, ...SHARED_FIELDS })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.userId))
+    .where(and(eq(reviews.gymId, placeholder("gymId")), matchReviewQuery(hasCursor)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(placeholder("rowLimit")),
+);
+
 /** Throws a 404 unless the gym is public or the viewer owns it. */
 export async function listGymReviews(
   { database, config }: ServerDependencies,
   gymId: string,
   query: ReviewQuery,
 ): Promise<Page<Review>> {
-  const isViewerOwner = query.viewerId ? eq(gyms.ownerId, query.viewerId) : undefined;
-  const gymCount = await database.$count(
-    gyms,
-    and(eq(gyms.id, gymId), or(isGymPublic, isViewerOwner)),
-  );
-  if (gymCount === 0) throw createNotFoundError("gym");
+  const values = { gymId, ...getReviewQueryValues(query, config.authCodeSecret) };
+  const [gym] = await getReadableGymStatement(database).execute(values);
+  if (!gym) throw createNotFoundError("gym");
 
-  const rows = await database
-    .select({ id: reviews.id, rating: reviews.rating, reply: reviews.reply, ...SHARED_FIELDS })
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.userId))
-    .where(and(eq(reviews.gymId, gymId), matchReviewQuery(query, config.authCodeSecret)))
-    .orderBy(...NEWEST_FIRST)
-    .limit(query.limit + 1);
+  const rows = await getGymReviewsStatement(database, query.cursor !== undefined).execute(values);
   return buildReviewPage(rows, query.limit, config.authCodeSecret);
 }
 
-/** Throws a 404 unless the coach is public. Reviews at gyms that are not public are left out. */
-export async function listCoachReviews(
-  { database, config }: ServerDependencies,
-  coachId: string,
-  query: ReviewQuery,
-): Promise<Page<CoachReview>> {
-  const coachCount = await database.$count(coaches, and(eq(coaches.id, coachId), isCoachPublic));
-  if (coachCount === 0) throw createNotFoundError("coach");
+const getPublicCoachStatement = definePreparedStatement((database) =>
+  database
+    .select({ id: coaches.id })
+    .from(coaches)
+    .where(and(eq(coaches.id, placeholder("coachId")), isCoachPublic)),
+);
 
-  const rows = await database
+const getCoachReviewsStatement = definePreparedStatement((database, hasCursor: boolean) =>
+  database
     .select({
       id: coachRatings.id,
       rating: coachRatings.rating,
@@ -105,12 +129,25 @@ export async function listCoachReviews(
     .innerJoin(gyms, eq(gyms.id, reviews.gymId))
     .where(
       and(
-        eq(coachRatings.coachId, coachId),
+        eq(coachRatings.coachId, placeholder("coachId")),
         isGymPublic,
-        matchReviewQuery(query, config.authCodeSecret),
+        matchReviewQuery(hasCursor),
       ),
     )
     .orderBy(...NEWEST_FIRST)
-    .limit(query.limit + 1);
+    .limit(placeholder("rowLimit")),
+);
+
+/** Throws a 404 unless the coach is public. Reviews at gyms that are not public are left out. */
+export async function listCoachReviews(
+  { database, config }: ServerDependencies,
+  coachId: string,
+  query: ReviewQuery,
+): Promise<Page<CoachReview>> {
+  const values = { coachId, ...getReviewQueryValues(query, config.authCodeSecret) };
+  const [coach] = await getPublicCoachStatement(database).execute(values);
+  if (!coach) throw createNotFoundError("coach");
+
+  const rows = await getCoachReviewsStatement(database, query.cursor !== undefined).execute(values);
   return buildReviewPage(rows, query.limit, config.authCodeSecret);
 }

@@ -9,15 +9,15 @@ import {
   matchClassSession,
   matchGymAreaAndName,
 } from "../db/gym-filter.js";
-import { buildGymSummaryJson, CLASS_SESSION_FIELDS } from "../db/json/gym-json.js";
+import { buildGymSummaryJson } from "../db/json/gym-json.js";
 import { buildJsonObject, selectJsonBytes } from "../db/json/json-builders.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { coaches } from "../db/schema/coaches.js";
 import { gyms } from "../db/schema/gyms.js";
-import { classSessions } from "../db/schema/timetables.js";
+import { CLASS_SESSION_FIELDS, classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { addDaysToDate } from "../domain/cairo-time.js";
-import { buildPageJson, type JsonBytes, joinJsonArray } from "../lib/json-bytes.js";
+import { buildPageJson, type JsonBytes } from "../lib/json-bytes.js";
 import { buildPage, decodeCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { dateSchema, idSchema } from "../schemas/common.schema.js";
 import type { ScheduledClass, ScheduledClassQuery } from "../schemas/scheduled-class.schema.js";
@@ -27,7 +27,7 @@ const { placeholder } = sql;
 const cursorSchema = z.tuple([dateSchema, z.int().min(0).max(minutesInDay), idSchema]);
 
 const getDayStatement = definePreparedStatement(
-  (database, variant: FilterVariant & Pick<ScheduledClassQuery, "orderBy">) => {
+  (database, variant: FilterVariant & Pick<ScheduledClassQuery, "orderBy" | "startsInWindow">) => {
     const sortColumn = classSessions[variant.orderBy];
     const item = buildJsonObject<ScheduledClass>({
       ...CLASS_SESSION_FIELDS,
@@ -45,7 +45,9 @@ const getDayStatement = definePreparedStatement(
           matchGymAreaAndName(variant),
           matchClassSession(variant),
           eq(classSessions.dayOfWeek, placeholder("firstDayOfWeek")),
-          gte(classSessions.startMin, placeholder("earliestStartMin")),
+          variant.startsInWindow
+            ? gte(classSessions.startMin, placeholder("windowStartMin"))
+            : undefined,
           lt(classSessions.startMin, placeholder("windowEndMin")),
           gt(classSessions.endMin, placeholder("windowStartMin")),
           sql`(${sortColumn}, ${classSessions.id}) > (${placeholder("afterMin")}, ${placeholder("afterId")})`,
@@ -61,24 +63,26 @@ export async function listScheduledClasses(
   { database, config }: ServerDependencies,
   query: ScheduledClassQuery,
 ): Promise<JsonBytes<Page<ScheduledClass>>> {
-  const { orderBy, limit, windowStartMin, windowEndMin } = query;
+  const { orderBy, startsInWindow, limit, windowStartMin, windowEndMin } = query;
   const [afterDate, afterMin, afterId] = decodeCursor(query.cursor, cursorSchema) ?? [
     query.date,
     -1,
     NIL_ID,
   ];
-  const statement = getDayStatement(database, { ...getFilterVariant(query), orderBy });
+  const statement = getDayStatement(database, {
+    ...getFilterVariant(query),
+    orderBy,
+    startsInWindow,
+  });
   const rows: { date: string; sortMin: number; id: string; json: JsonBytes<ScheduledClass> }[] = [];
 
   for (const dayOffset of windowEndMin > minutesInDay ? [0, 1] : [0]) {
     const date = addDaysToDate(query.date, dayOffset);
     if (date < afterDate || rows.length > limit) continue;
-    const dayWindowStartMin = windowStartMin - dayOffset * minutesInDay;
     const dayRows = await statement.execute({
       ...getFilterValues(query, date),
       publicBaseUrl: config.publicBaseUrl,
-      earliestStartMin: query.startsInWindow ? dayWindowStartMin : 0,
-      windowStartMin: dayWindowStartMin,
+      windowStartMin: windowStartMin - dayOffset * minutesInDay,
       windowEndMin: windowEndMin - dayOffset * minutesInDay,
       afterMin: date === afterDate ? afterMin : -1,
       afterId,
@@ -91,5 +95,5 @@ export async function listScheduledClasses(
     getItem: (row) => row.json,
     getSortKey: (row) => [row.date, row.sortMin, row.id],
   });
-  return buildPageJson(joinJsonArray(items), { nextCursor });
+  return buildPageJson(items, { nextCursor });
 }

@@ -1,8 +1,7 @@
 import { and, eq, type SQL } from "drizzle-orm";
 import { runTransaction, type Transaction } from "../db/database.js";
-import { CLASS_SESSION_FIELDS } from "../db/json/gym-json.js";
 import { type GymRow, gyms } from "../db/schema/gyms.js";
-import { classSessions } from "../db/schema/timetables.js";
+import { CLASS_SESSION_FIELDS, classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import type { TimetableKind } from "../domain/enums.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";

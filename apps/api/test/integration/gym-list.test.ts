@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { getAllItems, getIds } from "../support/pages.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
-const { client, createGym } = await setUpTestApp();
+const { client, createGym, createOwnedGym } = await setUpTestApp();
 
 const TAHRIR_SQUARE = { lat: 30.044, lng: 31.236 };
 
@@ -28,6 +28,18 @@ describe("order of GET /gyms", () => {
       { id: near.id, distanceM: 963 },
       { id: far.id, distanceM: 111_195 },
     ]);
+  });
+
+  it.each([
+    [0, TAHRIR_SQUARE],
+    [1, { lat: 30.04401, lng: 31.236 }],
+    [20_015_087, { lat: -30.044, lng: -148.764 }],
+  ])("returns %i m from Tahrir Square to %j", async (distanceM, coordinates) => {
+    await createGym(coordinates);
+
+    const { body } = await client.get("/gyms", { query: TAHRIR_SQUARE });
+
+    expect(body.items).toMatchObject([{ distanceM }]);
   });
 });
 
@@ -75,6 +87,17 @@ describe("paging of GET /gyms", () => {
     const { body } = await client.get("/gyms");
 
     expect(body).toEqual({ items: [], nextCursor: null, totalCount: 0 });
+  });
+
+  it("returns totalCount with an empty page when the gym after the cursor was hidden", async () => {
+    await createGym({ ratingAvg: 5, ratingCount: 10 });
+    const { gym, token } = await createOwnedGym();
+    const first = await client.get("/gyms", { query: { limit: 1 } });
+    await client.patch(`/gyms/${gym.id}`, { token, body: { status: "hidden" } });
+
+    const second = await client.get("/gyms", { query: { cursor: first.body.nextCursor } });
+
+    expect(second.body).toEqual({ items: [], nextCursor: null, totalCount: 1 });
   });
 
   it("rejects a rating cursor in distance order", async () => {

@@ -1,11 +1,5 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
-import type {
-  ClassSession,
-  CoachSummary,
-  Gym,
-  GymClosure,
-  GymSummary,
-} from "../../schemas/gym.schema.js";
+import type { CoachSummary, Gym, GymClosure, GymSummary } from "../../schemas/gym.schema.js";
 import { coaches, gymCoaches } from "../schema/coaches.js";
 import { gymPhotos, gyms } from "../schema/gyms.js";
 import { classSessions, gymClosures } from "../schema/timetables.js";
@@ -22,22 +16,6 @@ export interface GymJsonOptions {
   /** The Cairo date. Closures that ended before it are left out. */
   today: TextParameter;
 }
-
-export const CLASS_SESSION_FIELDS = {
-  id: classSessions.id,
-  coachId: classSessions.coachId,
-  title: classSessions.title,
-  sport: classSessions.sport,
-  dayOfWeek: classSessions.dayOfWeek,
-  startMin: classSessions.startMin,
-  endMin: classSessions.endMin,
-  level: classSessions.level,
-  priceEgp: classSessions.priceEgp,
-  priceUnit: classSessions.priceUnit,
-  isWomenOnly: classSessions.isWomenOnly,
-  isForKids: classSessions.isForKids,
-  timetableKind: classSessions.timetableKind,
-} satisfies JsonFields<ClassSession>;
 
 export const CLASS_ORDER_WITHIN_DAY: SQL = sql`${classSessions.startMin}, ${classSessions.level},
   ${classSessions.title}, ${classSessions.id}`;
@@ -80,11 +58,10 @@ export function buildTimetableFields(
   condition?: SQL,
 ): JsonFields<Pick<Gym, "classSessions" | "ramadanStartDate" | "ramadanEndDate" | "closures">> {
   return {
-    classSessions: buildJsonArray<ClassSession>(
-      CLASS_SESSION_FIELDS,
-      sql`from ${classSessions} where ${and(eq(classSessions.gymId, gyms.id), condition)}
-        order by ${classSessions.dayOfWeek}, ${CLASS_ORDER_WITHIN_DAY}`,
-    ),
+    classSessions: sql`array_to_json(array(
+      select ${classSessions.json} from ${classSessions}
+      where ${and(eq(classSessions.gymId, gyms.id), condition)}
+      order by ${classSessions.dayOfWeek}, ${CLASS_ORDER_WITHIN_DAY}))`,
     ramadanStartDate: gyms.ramadanStartDate,
     ramadanEndDate: gyms.ramadanEndDate,
     closures: buildJsonArray<GymClosure>(

@@ -27,6 +27,17 @@ export function buildJsonArray<Item>(fields: JsonFields<Item>, clauses: SQL): SQ
 }
 
 /**
+ * A JSON object for a generated column, in which PostgreSQL's own JSON functions are not allowed.
+ * drizzle/0005_serialize_json_value.sql defines the function that replaces them.
+ */
+export function buildStoredJsonObject(fields: Record<string, SQLWrapper>): SQL {
+  const members = Object.entries(fields).map(
+    ([name, value]) => sql`${`"${name}":`} || serialize_json_value(${value})`,
+  );
+  return sql`('{' || ${sql.join(members, sql` || ',' || `)} || '}')::json`.inlineParams();
+}
+
+/**
  * Selects `json` unparsed, for a response that sends it as it is. The driver decodes every column
  * to a string. Decoding and encoding again is several times faster for base64 than for text that
  * contains Arabic.

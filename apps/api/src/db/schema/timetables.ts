@@ -1,10 +1,11 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import {
   boolean,
   check,
   date,
   index,
   integer,
+  json,
   pgEnum,
   pgTable,
   text,
@@ -12,7 +13,9 @@ import {
 } from "drizzle-orm/pg-core";
 import { LEVELS, PRICE_UNITS, TIMETABLE_KINDS } from "../../domain/enums.js";
 import { NUMBER_RANGES, TEXT_LENGTHS } from "../../domain/limits.js";
+import type { ClassSession } from "../../schemas/gym.schema.js";
 import { checkLength, checkRange, idColumn } from "../columns.js";
+import { buildStoredJsonObject, type JsonFields } from "../json/json-builders.js";
 import { gyms, sportEnum } from "./gyms.js";
 
 export const levelEnum = pgEnum("level", LEVELS);
@@ -44,12 +47,14 @@ export const classSessions = pgTable(
     priceEgp: integer(),
     priceUnit: priceUnitEnum().notNull().default("class"),
     title: text().notNull(),
+    /** The row as a `ClassSession`. Serializing classes at each read doubles a gym list's cost. */
+    json: json()
+      .notNull()
+      .generatedAlwaysAs((): SQL => buildStoredJsonObject(CLASS_SESSION_FIELDS)),
   },
-  (table) => [
-    // It holds every column that the class filters read.
-    index("class_sessions_gym_index").on(
-      table.gymId,
-      table.dayOfWeek,
+  (table) => {
+    // With `gymId` and `dayOfWeek`, these are all the columns that the class filters read.
+    const filterColumns = [
       table.startMin,
       table.endMin,
       table.sport,
@@ -57,20 +62,45 @@ export const classSessions = pgTable(
       table.timetableKind,
       table.isWomenOnly,
       table.isForKids,
-    ),
-    index("class_sessions_coach_index").on(table.coachId),
-    index("class_sessions_start_index").on(table.dayOfWeek, table.startMin, table.id, table.endMin),
-    index("class_sessions_end_index").on(table.dayOfWeek, table.endMin, table.id, table.startMin),
-    checkLength("class_sessions_title_length", table.title, TEXT_LENGTHS.classTitle),
-    checkRange("class_sessions_day_range", table.dayOfWeek, NUMBER_RANGES.dayOfWeek),
-    checkRange("class_sessions_start_range", table.startMin, NUMBER_RANGES.startMin),
-    checkRange("class_sessions_end_range", table.endMin, NUMBER_RANGES.endMin),
-    checkRange("class_sessions_price_range", table.priceEgp, NUMBER_RANGES.priceEgp),
-    check("class_sessions_times_ordered", sql`${table.startMin} < ${table.endMin}`),
-  ],
+    ];
+    return [
+      index("class_sessions_gym_index").on(table.gymId, table.dayOfWeek, ...filterColumns),
+      index("class_sessions_day_index").on(table.dayOfWeek, table.gymId, ...filterColumns),
+      index("class_sessions_coach_index").on(table.coachId),
+      index("class_sessions_start_index").on(
+        table.dayOfWeek,
+        table.startMin,
+        table.id,
+        table.endMin,
+      ),
+      index("class_sessions_end_index").on(table.dayOfWeek, table.endMin, table.id, table.startMin),
+      checkLength("class_sessions_title_length", table.title, TEXT_LENGTHS.classTitle),
+      checkRange("class_sessions_day_range", table.dayOfWeek, NUMBER_RANGES.dayOfWeek),
+      checkRange("class_sessions_start_range", table.startMin, NUMBER_RANGES.startMin),
+      checkRange("class_sessions_end_range", table.endMin, NUMBER_RANGES.endMin),
+      checkRange("class_sessions_price_range", table.priceEgp, NUMBER_RANGES.priceEgp),
+      check("class_sessions_times_ordered", sql`${table.startMin} < ${table.endMin}`),
+    ];
+  },
 );
 
 export type ClassSessionRow = typeof classSessions.$inferSelect;
+
+export const CLASS_SESSION_FIELDS = {
+  id: classSessions.id,
+  coachId: classSessions.coachId,
+  title: classSessions.title,
+  sport: classSessions.sport,
+  dayOfWeek: classSessions.dayOfWeek,
+  startMin: classSessions.startMin,
+  endMin: classSessions.endMin,
+  level: classSessions.level,
+  priceEgp: classSessions.priceEgp,
+  priceUnit: classSessions.priceUnit,
+  isWomenOnly: classSessions.isWomenOnly,
+  isForKids: classSessions.isForKids,
+  timetableKind: classSessions.timetableKind,
+} satisfies JsonFields<ClassSession>;
 
 /** A range of Cairo dates, both included, on which the gym holds no classes. */
 export const gymClosures = pgTable(

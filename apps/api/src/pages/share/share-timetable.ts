@@ -37,9 +37,10 @@ function renderClassSession(gym: Gym, classSession: ClassSession, locale: Locale
 
 function getClassSessionsOnDate(gym: Gym, date: string): ClassSession[] {
   const kindInEffect = getTimetableKindInEffect(gym, date);
+  const dayOfWeek = getDayOfWeek(date);
   return gym.classSessions.filter(
-    ({ timetableKind, dayOfWeek }) =>
-      timetableKind === kindInEffect && dayOfWeek === getDayOfWeek(date),
+    (classSession) =>
+      classSession.timetableKind === kindInEffect && classSession.dayOfWeek === dayOfWeek,
   );
 }
 

@@ -1,0 +1,1 @@
+CREATE INDEX "class_sessions_day_index" ON "class_sessions" USING btree ("day_of_week","gym_id","start_min","end_min","sport","level","timetable_kind","is_women_only","is_for_kids");
