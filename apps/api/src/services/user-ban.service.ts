@@ -11,6 +11,7 @@ import { ApiError, createNotFoundError } from "../lib/api-error.js";
 import { buildPage, type Page } from "../lib/pagination.js";
 import type { PageQuery } from "../schemas/common.schema.js";
 import type { BanInput, BannedUser } from "../schemas/moderation.schema.js";
+import { lockGymCoaches } from "./coach-lock.service.js";
 import { removeContent } from "./content-removal.service.js";
 import { lockUserGyms } from "./gym-lock.service.js";
 import { applySuspension } from "./gym-suspension.service.js";
@@ -46,11 +47,15 @@ async function applyBanToContent(
   }
   if (!shouldRemoveContent) return null;
 
+  // Each removal locks its coaches in id order, but a series of removals would not.
+  const [coach] = await transaction.select().from(coaches).where(eq(coaches.userId, userId));
+  const reviewedGymIds = ownReviews.map(({ gymId }) => gymId);
+  await lockGymCoaches(transaction, reviewedGymIds, coach ? [coach.id] : []);
+
   const removal = { targetUserId: userId, reason };
   for (const { id } of ownReviews) {
     await removeContent(scope, { ...removal, targetType: "review", targetId: id });
   }
-  const [coach] = await transaction.select().from(coaches).where(eq(coaches.userId, userId));
   if (!coach) return null;
   return removeContent(scope, { ...removal, targetType: "coach", targetId: coach.id });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { runTransaction, type Transaction } from "../../src/db/database.js";
@@ -13,6 +14,8 @@ const testApp = await setUpTestApp();
 const {
   client,
   database,
+  createUser,
+  createGym,
   createOwnedGym,
   createCoach,
   createClassSession,
@@ -38,19 +41,21 @@ async function interleaveRequest(steps: {
   return request;
 }
 
+function lockCoach(transaction: Transaction, coachId: string) {
+  return transaction.select().from(coaches).where(eq(coaches.id, coachId)).for("update");
+}
+
 describe("deleting a gym", () => {
   it("causes no deadlock while its rated coach is being deleted", async () => {
     const { gym, token } = await createOwnedGym();
     const coach = await createCoach();
     const review = await createReview({ gymId: gym.id });
     await createCoachRating({ reviewId: review.id, coachId: coach.id });
-    const isCoach = eq(coaches.id, coach.id);
 
     const response = await interleaveRequest({
-      runFirstHalf: (transaction) =>
-        transaction.select().from(coaches).where(isCoach).for("update"),
+      runFirstHalf: (transaction) => lockCoach(transaction, coach.id),
       sendRequest: () => client.delete(`/gyms/${gym.id}`, { token, body }),
-      runSecondHalf: (transaction) => transaction.delete(coaches).where(isCoach),
+      runSecondHalf: (transaction) => transaction.delete(coaches).where(eq(coaches.id, coach.id)),
     });
 
     expect(response.status).toBe(204);
@@ -100,6 +105,31 @@ describe("deleting a coach causes no deadlock with an edit of their classes", ()
     const response = await sendDuringClassEdit(scenario, () =>
       scenario.sendAsModerator("PUT", `/banned-users/${scenario.coachUser.id}`, ban),
     );
+
+    expect(response.status).toBe(204);
+  });
+});
+
+describe("banning a reviewer of two gyms and removing their content", () => {
+  it("causes no deadlock with a transaction that locks both gyms' coaches in id order", async () => {
+    const [reviewer, moderator] = [await createUser(), await createUser({ role: "moderator" })];
+    const [lowerCoachId, higherCoachId] = [randomUUID(), randomUUID()].sort();
+    for (const coachId of [higherCoachId, lowerCoachId]) {
+      const { id: gymId } = await createGym();
+      await createCoach({ id: coachId, gymId });
+      await createReview({ gymId, userId: reviewer.id });
+    }
+    const ban = { reason: "Spam.", shouldRemoveContent: true };
+
+    const response = await interleaveRequest({
+      runFirstHalf: (transaction) => lockCoach(transaction, lowerCoachId),
+      sendRequest: () =>
+        client.put(`/moderation/banned-users/${reviewer.id}`, {
+          token: moderator.token,
+          body: ban,
+        }),
+      runSecondHalf: (transaction) => lockCoach(transaction, higherCoachId),
+    });
 
     expect(response.status).toBe(204);
   });
