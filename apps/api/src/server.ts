@@ -4,6 +4,7 @@ import { getRequestListener } from "@hono/node-server";
 import { millisecondsInHour } from "date-fns/constants";
 import type { ServerDependencies } from "./dependencies.js";
 import { deleteExpiredRows } from "./services/expired-rows.service.js";
+import { deleteOrphanedPhotoFiles } from "./services/orphaned-photo.service.js";
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -11,6 +12,9 @@ function scheduleCleanup(dependencies: ServerDependencies): NodeJS.Timeout {
   function runCleanup(): void {
     deleteExpiredRows(dependencies).catch((error: unknown) => {
       dependencies.logger.error({ error }, "Deleting expired rows failed");
+    });
+    deleteOrphanedPhotoFiles(dependencies).catch((error: unknown) => {
+      dependencies.logger.error({ error }, "Deleting orphaned photo files failed");
     });
   }
   runCleanup();

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { eq, sql } from "drizzle-orm";
+import type { PhotoStorage } from "../adapters/photo-storage.js";
 import { runTransaction, type Transaction } from "../db/database.js";
 import { isDatabaseUnavailable } from "../db/database-errors.js";
 import { definePreparedStatement } from "../db/prepared-statement.js";
 import { coaches } from "../db/schema/coaches.js";
 import { gymPhotos } from "../db/schema/gyms.js";
+import { photoFiles } from "../db/schema/photo-files.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getPhotoIdFromKey, getPhotoKeys } from "../domain/photo-keys.js";
 import { ApiError, createNotFoundError } from "../lib/api-error.js";
@@ -24,22 +26,27 @@ async function awaitStorage<Result>(
   }
 }
 
+export async function deleteBothSizes(photoStorage: PhotoStorage, photoId: string): Promise<void> {
+  const keys = Object.values(getPhotoKeys(photoId));
+  await Promise.all(keys.map((key) => photoStorage.deleteFile(key)));
+}
+
 /**
  * Call it after the commit that removed the rows. It never rejects, because the request has
- * succeeded by then; the key of a file that remains is logged.
+ * succeeded by then; `deleteOrphanedPhotoFiles` repeats a deletion that failed.
  */
 export async function deletePhotoFiles(
   { photoStorage, logger }: ServerDependencies,
   photoIds: readonly (string | null)[],
 ): Promise<void> {
-  const keys = photoIds.flatMap((id) => (id === null ? [] : Object.values(getPhotoKeys(id))));
-  await Promise.all(
-    keys.map((key) =>
-      photoStorage.deleteFile(key).catch((error: unknown) => {
-        logger.error({ error, key }, "Deleting a photo file failed");
+  const deletions = photoIds
+    .filter((photoId) => photoId !== null)
+    .map((photoId) =>
+      deleteBothSizes(photoStorage, photoId).catch((error: unknown) => {
+        logger.error({ error, photoId }, "Deleting a photo's files failed");
       }),
-    ),
-  );
+    );
+  await Promise.all(deletions);
 }
 
 /**
@@ -51,10 +58,11 @@ export async function storePhoto<Result>(
   bytes: Uint8Array,
   saveRow: (transaction: Transaction, photoId: string) => Promise<Result>,
 ): Promise<Result> {
-  const { database, photoStorage } = dependencies;
+  const { database, photoStorage, clock } = dependencies;
   const files = await processPhoto(bytes);
   const photoId = randomUUID();
   const keys = getPhotoKeys(photoId);
+  await database.insert(photoFiles).values({ photoId, createdAt: clock.getCurrentTime() });
   try {
     await awaitStorage(dependencies, photoStorage.putFile(keys.full, files.full));
     await awaitStorage(dependencies, photoStorage.putFile(keys.thumbnail, files.thumbnail));
