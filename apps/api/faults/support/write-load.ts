@@ -12,9 +12,12 @@ const REVIEWER_COUNT = 6;
 const UPLOADER_COUNT = 4;
 const RETRY_DELAY_MS = 50;
 
-const JPEG = await sharp({ create: { width: 1600, height: 1200, channels: 3, background: "red" } })
-  .jpeg()
-  .toBuffer();
+/** Each uploader has its own, because a gym stores equal uploads once. */
+const JPEGS = await runConcurrently(UPLOADER_COUNT, (index) =>
+  sharp({ create: { width: 1600 + index, height: 1200, channels: 3, background: "red" } })
+    .jpeg()
+    .toBuffer(),
+);
 
 type OwnedGym = Awaited<ReturnType<Deployment["createOwnedGym"]>>;
 
@@ -54,7 +57,7 @@ async function writeReview(
 /** Half of the uploaders then delete the photo. */
 async function uploadPhoto({ client, journal, index }: Writer, { gym, token }: OwnedGym) {
   const path = `/gyms/${gym.id}/photos`;
-  const options = { token, rawBody: JPEG, headers: { "Content-Type": "image/jpeg" } };
+  const options = { token, rawBody: JPEGS[index], headers: { "Content-Type": "image/jpeg" } };
   const id = await journal.recordCreation(client.post(path, options), "present");
   if (id && index % 2 === 1) {
     await journal.recordChange(client.delete(`${path}/${id}`, { token }), id, "absent");

@@ -22,12 +22,14 @@ export const addGymPhotoRoute = createRoute({
   path: "/gyms/{id}/photos",
   operationId: "addGymPhoto",
   summary: "Upload a photo of a gym",
-  description: "An 11th photo is refused with 422 `photo_limit_reached` (`max`).",
+  description:
+    "An 11th photo is refused with 422 `photo_limit_reached` (`max`). " +
+    "The bytes of a photo that the gym already has return that photo.",
   ...AUTHENTICATED,
   middleware: [requireUser, limitPhotoBody] as const,
   request: { params: idParamsSchema, body: PHOTO_BODY },
   responses: {
-    201: describeJsonResponse(photoSchema, "The stored photo, now the gym's last."),
+    201: describeJsonResponse(photoSchema, "The stored photo. A new one is the gym's last."),
     ...PHOTO_UPLOAD_ERROR_RESPONSES,
     ...COMMON_ERROR_RESPONSES,
   },

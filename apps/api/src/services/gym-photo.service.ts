@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { and, eq, sql } from "drizzle-orm";
 import { type Queryable, runTransaction } from "../db/database.js";
 import { gymPhotos } from "../db/schema/gyms.js";
@@ -9,30 +10,46 @@ import type { Photo } from "../schemas/common.schema.js";
 import { getOwnedGym, lockOwnedGym } from "./gym-ownership.service.js";
 import { deletePhotoFiles, storePhoto } from "./photo-file.service.js";
 
-async function assertBelowPhotoLimit(database: Queryable, gymId: string): Promise<void> {
-  if ((await database.$count(gymPhotos, eq(gymPhotos.gymId, gymId))) < MAX_PHOTOS_PER_GYM) return;
+/** Returns the id of the gym's photo with `uploadHash`. Without one, throws a 422 at the limit. */
+async function checkUpload(
+  database: Queryable,
+  gymId: string,
+  uploadHash: string,
+): Promise<string | undefined> {
+  const photos = await database.select().from(gymPhotos).where(eq(gymPhotos.gymId, gymId));
+  const duplicate = photos.find((photo) => photo.uploadHash === uploadHash);
+  if (duplicate || photos.length < MAX_PHOTOS_PER_GYM) return duplicate?.id;
   const message = `A gym can have at most ${MAX_PHOTOS_PER_GYM} photos.`;
   throw new ApiError(422, "photo_limit_reached", message, { params: { max: MAX_PHOTOS_PER_GYM } });
 }
 
-/** Adds the photo after the gym's other photos. */
+/**
+ * Adds the photo after the gym's other photos. Repeating `bytes` returns the stored photo, so a retry
+ * after a lost response adds no duplicate.
+ */
 export async function addGymPhoto(
   dependencies: ServerDependencies,
   gymId: string,
   userId: string,
   bytes: Uint8Array,
 ): Promise<Photo> {
+  const { database, config } = dependencies;
+  const uploadHash = hash("sha256", bytes);
   // Both checks run again under the lock. Here they spare a refused upload its processing.
-  await getOwnedGym(dependencies.database, gymId, userId);
-  await assertBelowPhotoLimit(dependencies.database, gymId);
+  await getOwnedGym(database, gymId, userId);
+  const storedPhotoId = await checkUpload(database, gymId, uploadHash);
+  if (storedPhotoId) return buildPhoto(config.publicBaseUrl, storedPhotoId);
 
   return storePhoto(dependencies, bytes, async (transaction, photoId) => {
     await lockOwnedGym(transaction, gymId, userId);
-    await assertBelowPhotoLimit(transaction, gymId);
+    const concurrentPhotoId = await checkUpload(transaction, gymId, uploadHash);
+    // `deleteOrphanedPhotoFiles` deletes the files of `photoId` in this case.
+    if (concurrentPhotoId) return buildPhoto(config.publicBaseUrl, concurrentPhotoId);
+
     const sortIndex = sql`(select coalesce(max(${gymPhotos.sortIndex}) + 1, 0)
       from ${gymPhotos} where ${gymPhotos.gymId} = ${gymId})`;
-    await transaction.insert(gymPhotos).values({ id: photoId, gymId, sortIndex });
-    return buildPhoto(dependencies.config.publicBaseUrl, photoId);
+    await transaction.insert(gymPhotos).values({ id: photoId, gymId, sortIndex, uploadHash });
+    return buildPhoto(config.publicBaseUrl, photoId);
   });
 }
 

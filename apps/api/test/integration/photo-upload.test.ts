@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { gymPhotos } from "../../src/db/schema/gyms.js";
+import { runConcurrently } from "../support/run-concurrently.js";
 import { setUpTestApp } from "../support/set-up-test-app.js";
 
 const { client, database, photoStorage, createOwnedGym, createGymPhoto } = await setUpTestApp();
@@ -117,8 +118,13 @@ describe("POST /gyms/:id/photos", () => {
   it("keeps the rows and files of 10 of 12 concurrent uploads", async () => {
     const ownedGym = await createOwnedGym();
 
-    const responses = await Promise.all(
-      Array.from({ length: 12 }, () => uploadPhoto(JPEG_BYTES, ownedGym)),
+    const responses = await runConcurrently(12, async (index) =>
+      uploadPhoto(
+        await createImage(40 + index, 30)
+          .jpeg()
+          .toBuffer(),
+        ownedGym,
+      ),
     );
 
     expect(responses.filter(({ body }) => body.code === "photo_limit_reached")).toHaveLength(2);
@@ -133,5 +139,35 @@ describe("POST /gyms/:id/photos", () => {
 
     expect(response).toMatchObject({ status: 503, body: { code: "service_unavailable" } });
     expect(await database.$count(gymPhotos)).toBe(0);
+  });
+});
+
+describe("repeating an upload", () => {
+  it.each([0, 9])("returns the stored photo of a gym with %i others", async (otherPhotoCount) => {
+    const ownedGym = await createOwnedGym();
+    await runConcurrently(otherPhotoCount, () => createGymPhoto({ gymId: ownedGym.gym.id }));
+    const first = await uploadPhoto(JPEG_BYTES, ownedGym);
+
+    const second = await uploadPhoto(JPEG_BYTES, ownedGym);
+
+    expect(second).toMatchObject({ status: 201, body: first.body });
+  });
+
+  it("adds one photo for 3 concurrent requests", async () => {
+    const ownedGym = await createOwnedGym();
+
+    const responses = await runConcurrently(3, () => uploadPhoto(JPEG_BYTES, ownedGym));
+
+    const { photos } = (await client.get(`/gyms/${ownedGym.gym.id}`)).body;
+    expect(responses.map(({ body }) => [body])).toEqual([photos, photos, photos]);
+  });
+
+  it("gives another gym its own photo", async () => {
+    const first = await uploadPhoto(JPEG_BYTES);
+
+    const second = await uploadPhoto(JPEG_BYTES);
+
+    expect(second.status).toBe(201);
+    expect(second.body.id).not.toBe(first.body.id);
   });
 });

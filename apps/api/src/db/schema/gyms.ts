@@ -122,6 +122,8 @@ export const gymPhotos = pgTable(
       .references(() => gyms.id, { onDelete: "cascade" }),
     /** The photo with the lowest value is the cover. */
     sortIndex: integer().notNull(),
+    /** The SHA-256 of the uploaded bytes, which identifies a repeated upload. */
+    uploadHash: text(),
   },
   (table) => [index("gym_photos_gym_index").on(table.gymId, table.sortIndex)],
 );

@@ -1,0 +1,1 @@
+ALTER TABLE "gym_photos" ADD COLUMN "upload_hash" text;
