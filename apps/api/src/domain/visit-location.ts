@@ -10,7 +10,7 @@ export interface Position extends Coordinates {
 export const MAX_ACCURACY_M = 200;
 const BASE_RADIUS_M = 150;
 const MAX_ACCURACY_ALLOWANCE_M = 100;
-const EARTH_RADIUS_M = 6_371_000;
+export const EARTH_RADIUS_M = 6_371_000;
 
 function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

@@ -21,6 +21,7 @@ import { gyms } from "../db/schema/gyms.js";
 import { classSessions } from "../db/schema/timetables.js";
 import type { ServerDependencies } from "../dependencies.js";
 import { getCairoDate } from "../domain/cairo-time.js";
+import { EARTH_RADIUS_M } from "../domain/visit-location.js";
 import { buildPageJson, type JsonBytes } from "../lib/json-bytes.js";
 import { buildPage, decodeCursor, NIL_ID, type Page } from "../lib/pagination.js";
 import { idSchema } from "../schemas/common.schema.js";
@@ -38,14 +39,14 @@ interface ListVariant extends FilterVariant {
 const visitorLatSine = sql`(select sin(radians(${placeholder("lat")})))`;
 const visitorLatCosine = sql`(select cos(radians(${placeholder("lat")})))`;
 
-/** The distance from the visitor by the spherical law of cosines, with a radius of 6,371 km. */
-const distanceM = sql`round(6371000 * acos(greatest(-1, least(1,
-  sin(radians(${gyms.lat})) * ${visitorLatSine}
+/** The spherical law of cosines, for the angle between the visitor and the gym. */
+const angleCosine = sql`(sin(radians(${gyms.lat})) * ${visitorLatSine}
   + cos(radians(${gyms.lat})) * ${visitorLatCosine}
-    * cos(radians(${gyms.lng} - ${placeholder("lng")}))))))`;
+    * cos(radians(${gyms.lng} - ${placeholder("lng")})))`;
+const distanceM = sql`round(${EARTH_RADIUS_M} * acos(greatest(-1, least(1, ${angleCosine}))))`;
 
 /** The highest value comes first in either order. */
-const SORT_VALUES = { rating: gyms.ratingScore, distance: sql`-${distanceM}` };
+const SORT_VALUES = { rating: gyms.ratingScore, distance: angleCosine };
 
 function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
   const matchingIds = sql`array(select ${classSessions.id} ${fromMatchingClassSessions(variant)}
@@ -58,19 +59,22 @@ function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
   };
 }
 
-/** Returns one row for each gym. An empty page has one row, with `totalCount` and a null `id`. */
+/**
+ * Returns one row for each gym. Row `limit + 1` only shows that a next page exists, so its `json` is
+ * null. An empty page has one row, for `totalCount`, in which `isGym` is false.
+ */
 const getListStatement = definePreparedStatement((database, variant: ListVariant) => {
   // Distances, and a filter that reads other tables, are computed once. A cheaper match runs again
-  // for the page, where it can follow the rating index and stop after `rowLimit` rows.
+  // for the page, where it can follow the rating index and stop after `limit` rows.
   const isMatchCostly = variant.hasClassFilter || variant.hasQuery || variant.order === "distance";
-  // The last of `rowLimit` rows only shows that a next page exists, so it needs no JSON.
   const item = buildJsonObject<GymListItem>(
     buildListItemFields(variant),
-    sql`from ${gyms} where ${gyms.id} = result.id and row_number < ${placeholder("rowLimit")}`,
+    sql`from ${gyms} where ${gyms.id} = result.id and item_number <= ${placeholder("limit")}`,
   );
   return database
     .select({
       totalCount: sql<number>`total_count`,
+      isGym: sql<boolean>`id is not null`,
       sortValue: sql<number>`sort_value`,
       id: sql<string>`id`,
       json: selectJsonBytes(item),
@@ -82,9 +86,9 @@ const getListStatement = definePreparedStatement((database, variant: ListVariant
       ), page as (
         select * from matches
         where (sort_value, id) < (${placeholder("afterSortValue")}, ${placeholder("afterId")})
-        order by sort_value desc, id desc limit ${placeholder("rowLimit")}
+        order by sort_value desc, id desc limit ${placeholder("limit")} + 1
       )
-      select *, row_number() over (order by sort_value desc, id desc)
+      select *, row_number() over (order by sort_value desc, id desc) as item_number
       from (select count(*)::int as total_count from matches) total left join page on true
     ) result`)
     .orderBy(sql`sort_value desc, id desc`);
@@ -108,10 +112,10 @@ export async function listGyms(
     lng,
     afterSortValue,
     afterId,
-    rowLimit: limit + 1,
+    limit,
   });
 
-  const gymRows = rows.filter((row) => row.id !== null);
+  const gymRows = rows.filter((row) => row.isGym);
   const { items, nextCursor } = buildPage(gymRows, limit, {
     getItem: (row) => row.json,
     getSortKey: (row) => [order, row.sortValue, row.id],

@@ -28,7 +28,9 @@ export function buildJsonArray<Item>(fields: JsonFields<Item>, clauses: SQL): SQ
 
 /**
  * A JSON object for a generated column, in which PostgreSQL's own JSON functions are not allowed.
- * drizzle/0005_serialize_json_value.sql defines the function that replaces them.
+ * drizzle/0005_serialize_json_value.sql defines the function that replaces them. `fields` must be
+ * text, uuid, integer, boolean or enum columns: a time or a float depends on connection settings.
+ * A migration that changes the type of one must drop the generated column and add it again.
  */
 export function buildStoredJsonObject(fields: Record<string, SQLWrapper>): SQL {
   const members = Object.entries(fields).map(
