@@ -10,17 +10,22 @@ import type { Photo } from "../schemas/common.schema.js";
 import { getOwnedGym, lockOwnedGym } from "./gym-ownership.service.js";
 import { deletePhotoFiles, storePhoto } from "./photo-file.service.js";
 
-/** Returns the id of the gym's photo with `uploadHash`. Without one, throws a 422 at the limit. */
-async function checkUpload(
+async function assertBelowPhotoLimit(database: Queryable, gymId: string): Promise<void> {
+  if ((await database.$count(gymPhotos, eq(gymPhotos.gymId, gymId))) < MAX_PHOTOS_PER_GYM) return;
+  const message = `A gym can have at most ${MAX_PHOTOS_PER_GYM} photos.`;
+  throw new ApiError(422, "photo_limit_reached", message, { params: { max: MAX_PHOTOS_PER_GYM } });
+}
+
+async function findDuplicatePhotoId(
   database: Queryable,
   gymId: string,
   uploadHash: string,
 ): Promise<string | undefined> {
-  const photos = await database.select().from(gymPhotos).where(eq(gymPhotos.gymId, gymId));
-  const duplicate = photos.find((photo) => photo.uploadHash === uploadHash);
-  if (duplicate || photos.length < MAX_PHOTOS_PER_GYM) return duplicate?.id;
-  const message = `A gym can have at most ${MAX_PHOTOS_PER_GYM} photos.`;
-  throw new ApiError(422, "photo_limit_reached", message, { params: { max: MAX_PHOTOS_PER_GYM } });
+  const [photo] = await database
+    .select({ id: gymPhotos.id })
+    .from(gymPhotos)
+    .where(and(eq(gymPhotos.gymId, gymId), eq(gymPhotos.uploadHash, uploadHash)));
+  return photo?.id;
 }
 
 /**
@@ -35,16 +40,18 @@ export async function addGymPhoto(
 ): Promise<Photo> {
   const { database, config } = dependencies;
   const uploadHash = hash("sha256", bytes);
-  // Both checks run again under the lock. Here they spare a refused upload its processing.
+  // The checks run again under the lock. Here they spare a refused upload its processing.
   await getOwnedGym(database, gymId, userId);
-  const storedPhotoId = await checkUpload(database, gymId, uploadHash);
+  const storedPhotoId = await findDuplicatePhotoId(database, gymId, uploadHash);
   if (storedPhotoId) return buildPhoto(config.publicBaseUrl, storedPhotoId);
+  await assertBelowPhotoLimit(database, gymId);
 
   return storePhoto(dependencies, bytes, async (transaction, photoId) => {
     await lockOwnedGym(transaction, gymId, userId);
-    const concurrentPhotoId = await checkUpload(transaction, gymId, uploadHash);
+    const concurrentPhotoId = await findDuplicatePhotoId(transaction, gymId, uploadHash);
     // `deleteOrphanedPhotoFiles` deletes the files of `photoId` in this case.
     if (concurrentPhotoId) return buildPhoto(config.publicBaseUrl, concurrentPhotoId);
+    await assertBelowPhotoLimit(transaction, gymId);
 
     const sortIndex = sql`(select coalesce(max(${gymPhotos.sortIndex}) + 1, 0)
       from ${gymPhotos} where ${gymPhotos.gymId} = ${gymId})`;

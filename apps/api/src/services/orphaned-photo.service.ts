@@ -14,7 +14,8 @@ export async function deleteOrphanedPhotoFiles({
   database,
   photoStorage,
   clock,
-}: Pick<ServerDependencies, "database" | "photoStorage" | "clock">): Promise<void> {
+  logger,
+}: Pick<ServerDependencies, "database" | "photoStorage" | "clock" | "logger">): Promise<void> {
   const oneDayAgo = new Date(clock.getCurrentTime().getTime() - millisecondsInDay);
   const rows = await database
     .select({ photoId: photoFiles.photoId })
@@ -23,7 +24,11 @@ export async function deleteOrphanedPhotoFiles({
     .leftJoin(coaches, eq(coaches.photoId, photoFiles.photoId))
     .where(and(isNull(gymPhotos.id), isNull(coaches.id), lte(photoFiles.createdAt, oneDayAgo)));
   for (const { photoId } of rows) {
-    await deleteBothSizes(photoStorage, photoId);
-    await database.delete(photoFiles).where(eq(photoFiles.photoId, photoId));
+    try {
+      await deleteBothSizes(photoStorage, photoId);
+      await database.delete(photoFiles).where(eq(photoFiles.photoId, photoId));
+    } catch (error) {
+      logger.error({ error, photoId }, "Deleting an orphaned photo failed");
+    }
   }
 }

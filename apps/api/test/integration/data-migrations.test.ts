@@ -7,6 +7,8 @@ import { describe, expect, it, onTestFinished } from "vitest";
 import journal from "../../drizzle/meta/_journal.json" with { type: "json" };
 import { connectDatabase } from "../../src/db/database.js";
 import { migrateDatabase } from "../../src/db/migrate.js";
+import { coaches } from "../../src/db/schema/coaches.js";
+import { gymPhotos } from "../../src/db/schema/gyms.js";
 import { photoFiles } from "../../src/db/schema/photo-files.js";
 import { CLASS_SESSION_FIELDS, classSessions } from "../../src/db/schema/timetables.js";
 import { createLogger } from "../../src/lib/logger.js";
@@ -50,6 +52,9 @@ describe("migrating a database with rows from migration 0004", () => {
 
     await migrateDatabase(url);
 
-    expect(await database.$count(photoFiles)).toBe(2);
+    const [gymPhoto] = await database.select({ photoId: gymPhotos.id }).from(gymPhotos);
+    const [coachPhoto] = await database.select({ photoId: coaches.photoId }).from(coaches);
+    const rows = await database.select({ photoId: photoFiles.photoId }).from(photoFiles);
+    expect(new Set(rows)).toEqual(new Set([gymPhoto, coachPhoto]));
   });
 });

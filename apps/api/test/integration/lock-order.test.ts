@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { runTransaction, type Transaction } from "../../src/db/database.js";
@@ -110,27 +109,39 @@ describe("deleting a coach causes no deadlock with an edit of their classes", ()
   });
 });
 
-describe("banning a reviewer of two gyms and removing their content", () => {
-  it("causes no deadlock with a transaction that locks both gyms' coaches in id order", async () => {
-    const [reviewer, moderator] = [await createUser(), await createUser({ role: "moderator" })];
-    const [lowerCoachId, higherCoachId] = [randomUUID(), randomUUID()].sort();
-    for (const coachId of [higherCoachId, lowerCoachId]) {
-      const { id: gymId } = await createGym();
-      await createCoach({ id: coachId, gymId });
-      await createReview({ gymId, userId: reviewer.id });
-    }
+describe("a ban causes no deadlock with a transaction that locks two coaches in id order", () => {
+  const LOWER_COACH_ID = "11111111-1111-4111-8111-111111111111";
+  const HIGHER_COACH_ID = "22222222-2222-4222-8222-222222222222";
+
+  async function createReviewAtCoachGym(userId: string, coachId: string) {
+    const { id: gymId } = await createGym();
+    await createCoach({ id: coachId, gymId });
+    await createReview({ gymId, userId });
+  }
+
+  async function banBetweenCoachLocks(userId: string) {
+    const { token } = await createUser({ role: "moderator" });
     const ban = { reason: "Spam.", shouldRemoveContent: true };
-
-    const response = await interleaveRequest({
-      runFirstHalf: (transaction) => lockCoach(transaction, lowerCoachId),
-      sendRequest: () =>
-        client.put(`/moderation/banned-users/${reviewer.id}`, {
-          token: moderator.token,
-          body: ban,
-        }),
-      runSecondHalf: (transaction) => lockCoach(transaction, higherCoachId),
+    return interleaveRequest({
+      runFirstHalf: (transaction) => lockCoach(transaction, LOWER_COACH_ID),
+      sendRequest: () => client.put(`/moderation/banned-users/${userId}`, { token, body: ban }),
+      runSecondHalf: (transaction) => lockCoach(transaction, HIGHER_COACH_ID),
     });
+  }
 
-    expect(response.status).toBe(204);
+  it("when the user reviewed the gyms of both", async () => {
+    const user = await createUser();
+    await createReviewAtCoachGym(user.id, HIGHER_COACH_ID);
+    await createReviewAtCoachGym(user.id, LOWER_COACH_ID);
+
+    expect((await banBetweenCoachLocks(user.id)).status).toBe(204);
+  });
+
+  it("when the user is one and reviewed the other's gym", async () => {
+    const user = await createUser();
+    await createReviewAtCoachGym(user.id, HIGHER_COACH_ID);
+    await createCoach({ id: LOWER_COACH_ID, userId: user.id });
+
+    expect((await banBetweenCoachLocks(user.id)).status).toBe(204);
   });
 });
