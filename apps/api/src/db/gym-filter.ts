@@ -110,10 +110,13 @@ export function matchGymAreaAndName(variant: FilterVariant): SQL | undefined {
 
 /** The condition on a `gyms` row that is public and meets every filter. */
 export function matchGym(variant: FilterVariant): SQL | undefined {
+  // A class's sport is always one of its gym's, so with class filters this condition only guides the
+  // planner: with it, the query starts from an area's gyms; without it, from the sport's classes.
+  const hasArea = variant.hasGovernorate || variant.hasDistrict;
+  const usesGymSports = variant.hasSport && (hasArea || !variant.hasClassFilter);
   return and(
     matchGymAreaAndName(variant),
-    // A class's sport is always one of its gym's, so this also holds with class filters.
-    variant.hasSport ? sql`${gyms.sports} && ${placeholder("sports")}` : undefined,
+    usesGymSports ? sql`${gyms.sports} && ${placeholder("sports")}` : undefined,
     variant.hasClassFilter ? sql`exists (select ${fromMatchingClassSessions(variant)})` : undefined,
   );
 }

@@ -53,19 +53,14 @@ export const classSessions = pgTable(
       .generatedAlwaysAs((): SQL => buildStoredJsonObject(CLASS_SESSION_FIELDS)),
   },
   (table) => {
-    // With `gymId` and `dayOfWeek`, these are all the columns that the class filters read.
-    const filterColumns = [
-      table.startMin,
-      table.endMin,
-      table.sport,
-      table.level,
-      table.timetableKind,
-      table.isWomenOnly,
-      table.isForKids,
-    ];
+    // The first three indexes hold every column that the class filters read.
+    const { gymId, dayOfWeek, sport } = table;
+    const times = [table.startMin, table.endMin];
+    const categories = [table.level, table.timetableKind, table.isWomenOnly, table.isForKids];
     return [
-      index("class_sessions_gym_index").on(table.gymId, table.dayOfWeek, ...filterColumns),
-      index("class_sessions_day_index").on(table.dayOfWeek, table.gymId, ...filterColumns),
+      index("class_sessions_gym_index").on(gymId, dayOfWeek, ...times, sport, ...categories),
+      index("class_sessions_day_index").on(dayOfWeek, gymId, ...times, sport, ...categories),
+      index("class_sessions_sport_index").on(sport, dayOfWeek, gymId, ...times, ...categories),
       index("class_sessions_coach_index").on(table.coachId),
       index("class_sessions_start_index").on(
         table.dayOfWeek,

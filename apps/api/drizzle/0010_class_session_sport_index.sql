@@ -1,0 +1,1 @@
+CREATE INDEX "class_sessions_sport_index" ON "class_sessions" USING btree ("sport","day_of_week","gym_id","start_min","end_min","level","timetable_kind","is_women_only","is_for_kids");
