@@ -64,9 +64,9 @@ function buildListItemFields(variant: ListVariant): JsonFields<GymListItem> {
  * null. An empty page has one row, for `totalCount`, in which `isGym` is false.
  */
 const getListStatement = definePreparedStatement((database, variant: ListVariant) => {
-  // Distances, and a filter that reads other tables, are computed once. A cheaper match runs again
-  // for the page, where it can follow the rating index and stop after `limit` rows.
-  const isMatchCostly = variant.hasClassFilter || variant.hasQuery || variant.order === "distance";
+  // A filter that reads other tables runs once. A cheaper one runs again for the page, which then
+  // reads the index of its order.
+  const isMatchCostly = variant.hasClassFilter || variant.hasQuery;
   const item = buildJsonObject<GymListItem>(
     buildListItemFields(variant),
     sql`from ${gyms} where ${gyms.id} = result.id and item_number <= ${placeholder("limit")}`,

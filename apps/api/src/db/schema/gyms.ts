@@ -71,6 +71,16 @@ export const gyms = pgTable(
   (table) => [
     index("gyms_owner_index").on(table.ownerId),
     index("gyms_public_rating_index").on(table.ratingScore, table.id).where(matchPublicGym(table)),
+    // The order by distance reads the sine and cosine from here instead of computing them.
+    index("gyms_public_position_index")
+      .on(
+        table.lat,
+        table.lng,
+        table.id,
+        sql`sin(radians(${table.lat}))`,
+        sql`cos(radians(${table.lat}))`,
+      )
+      .where(matchPublicGym(table)),
     // It holds every column that the filters and the map read, so they skip the wide table rows.
     index("gyms_public_filter_index")
       .on(

@@ -1,0 +1,1 @@
+CREATE INDEX "gyms_public_position_index" ON "gyms" USING btree ("lat","lng","id",sin(radians("lat")),cos(radians("lat"))) WHERE ("gyms"."status" = 'published' and "gyms"."suspended_at" is null);
