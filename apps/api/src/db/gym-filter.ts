@@ -110,7 +110,7 @@ export function matchGymAreaAndName(variant: FilterVariant): SQL | undefined {
 
 /** The condition on a `gyms` row that is public and meets every filter. */
 export function matchGym(variant: FilterVariant): SQL | undefined {
-  // A class's sport is always one of its gym's, so with class filters this condition only guides the
+  // A class's sport is always one of its gym's, so with class filters `gyms.sports` only guides the
   // planner: with it, the query starts from an area's gyms; without it, from the sport's classes.
   const hasArea = variant.hasGovernorate || variant.hasDistrict;
   const usesGymSports = variant.hasSport && (hasArea || !variant.hasClassFilter);

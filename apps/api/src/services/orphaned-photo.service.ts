@@ -15,7 +15,7 @@ export async function deleteOrphanedPhotoFiles({
   photoStorage,
   clock,
   logger,
-}: Pick<ServerDependencies, "database" | "photoStorage" | "clock" | "logger">): Promise<void> {
+}: ServerDependencies): Promise<void> {
   const oneDayAgo = new Date(clock.getCurrentTime().getTime() - millisecondsInDay);
   const rows = await database
     .select({ photoId: photoFiles.photoId })

@@ -129,7 +129,7 @@ describe("a ban causes no deadlock with a transaction that locks two coaches in 
     });
   }
 
-  it("when the user reviewed the gyms of both", async () => {
+  it("when the user reviewed the gyms of both coaches", async () => {
     const user = await createUser();
     await createReviewAtCoachGym(user.id, HIGHER_COACH_ID);
     await createReviewAtCoachGym(user.id, LOWER_COACH_ID);
@@ -137,7 +137,7 @@ describe("a ban causes no deadlock with a transaction that locks two coaches in 
     expect((await banBetweenCoachLocks(user.id)).status).toBe(204);
   });
 
-  it("when the user is one and reviewed the other's gym", async () => {
+  it("when the user is one coach and reviewed the other coach's gym", async () => {
     const user = await createUser();
     await createReviewAtCoachGym(user.id, HIGHER_COACH_ID);
     await createCoach({ id: LOWER_COACH_ID, userId: user.id });

@@ -143,15 +143,18 @@ describe("POST /gyms/:id/photos", () => {
 });
 
 describe("repeating an upload", () => {
-  it.each([0, 9])("returns the stored photo of a gym with %i others", async (otherPhotoCount) => {
-    const ownedGym = await createOwnedGym();
-    await runConcurrently(otherPhotoCount, () => createGymPhoto({ gymId: ownedGym.gym.id }));
-    const first = await uploadPhoto(JPEG_BYTES, ownedGym);
+  it.each([0, 9])(
+    "returns the stored photo of a gym with %i other photos",
+    async (otherPhotoCount) => {
+      const ownedGym = await createOwnedGym();
+      await runConcurrently(otherPhotoCount, () => createGymPhoto({ gymId: ownedGym.gym.id }));
+      const first = await uploadPhoto(JPEG_BYTES, ownedGym);
 
-    const second = await uploadPhoto(JPEG_BYTES, ownedGym);
+      const second = await uploadPhoto(JPEG_BYTES, ownedGym);
 
-    expect(second).toMatchObject({ status: 201, body: first.body });
-  });
+      expect(second).toMatchObject({ status: 201, body: first.body });
+    },
+  );
 
   it("adds one photo for 3 concurrent requests", async () => {
     const ownedGym = await createOwnedGym();
